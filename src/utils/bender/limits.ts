@@ -21,8 +21,8 @@ export const ARC_LENGTH_FACTOR_RULE: NumberRule = {
 };
 
 export const SPRINGBACK_RATIO_RULE: NumberRule = {
-  kind: "factor",
-  noun: "a springback ratio",
+  kind: "percent",
+  noun: "a percentage",
   min: -0.25,
   isMinIncluded: true,
   max: 0.5,

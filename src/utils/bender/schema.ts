@@ -11,12 +11,8 @@ import {
   SPRINGBACK_RATIO_RULE,
 } from "./limits";
 
-/** One die with one tube. Each default is the neutral value, which corrects nothing. */
-export const benderSchema = z.object({
-  id: idSchema,
-  name: z.string().trim().min(1).max(MAX_BENDER_NAME_LENGTH),
-  outerDiameterMm: createNumberSchema(OUTER_DIAMETER_RULE),
-  radiusMm: createNumberSchema(RADIUS_RULE),
+/** Each default is the neutral value, which corrects nothing. */
+const correctionsSchema = z.object({
   /** Whether the machine lines up on the start of the bend or on its corner. */
   markType: z.enum(["tangent", "apex"]).default("tangent"),
   /** Positive when the bend starts past the mark, in the feed direction. */
@@ -28,5 +24,16 @@ export const benderSchema = z.object({
   minGripMm: createNumberSchema(MIN_STRAIGHT_RULE).default(0),
   minTailMm: createNumberSchema(MIN_STRAIGHT_RULE).default(0),
 });
+
+/** One die with one tube. */
+export const benderSchema = z.object({
+  id: idSchema,
+  name: z.string().trim().min(1).max(MAX_BENDER_NAME_LENGTH),
+  outerDiameterMm: createNumberSchema(OUTER_DIAMETER_RULE),
+  radiusMm: createNumberSchema(RADIUS_RULE),
+  ...correctionsSchema.shape,
+});
+
+export const NEUTRAL_CORRECTIONS = correctionsSchema.parse({});
 
 export type Bender = z.infer<typeof benderSchema>;

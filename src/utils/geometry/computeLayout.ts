@@ -1,19 +1,27 @@
-import { matchesDieRadius } from "../bender/dieMatch";
-import type { Bend, Segment, Straight } from "../project/schema";
 import { RADIANS_PER_DEGREE } from "./angle";
 import { computeTubeBounds } from "./bounds";
-import type { BendLayout, BendMark, Layout, Part, SegmentLayout, StraightLayout } from "./layout";
+import {
+  getHalfDiameterMm,
+  type BendLayout,
+  type BendMark,
+  type Layout,
+  type Part,
+  type SegmentLayout,
+  type StraightLayout,
+} from "./layout";
 import { movePoint } from "./point";
 import { TURN_SIGNS } from "./segmentPoints";
 import { computeSetbackMm } from "./setback";
 import { LENGTH_TOLERANCE_MM } from "./tolerance";
+import { getApplicableBender } from "../bender/dieMatch";
+import type { BendShape, SegmentShape, StraightShape } from "../project/schema";
 
 /** Where the previous segment ends, and so where the next one starts. */
 type SegmentEnd = Pick<SegmentLayout, "endPosMm" | "endPoint" | "endHeadingDeg">;
 
 function computeAdjacentSetbackMm(
-  straight: Straight,
-  neighbor: Segment | undefined,
+  straight: StraightShape,
+  neighbor: SegmentShape | undefined,
   halfDiameterMm: number,
 ): number {
   if (neighbor?.type !== "bend") return 0;
@@ -21,12 +29,11 @@ function computeAdjacentSetbackMm(
 }
 
 function computeStraightLayout(
-  straight: Straight,
+  straight: StraightShape,
   previous: SegmentEnd,
-  startSetbackMm: number,
-  endSetbackMm: number,
+  minLengthMm: number,
 ): StraightLayout {
-  const remainingMm = straight.lengthMm - startSetbackMm - endSetbackMm;
+  const remainingMm = straight.lengthMm - minLengthMm;
   const tangentLengthMm = Math.max(remainingMm, 0);
   return {
     type: "straight",
@@ -37,19 +44,18 @@ function computeStraightLayout(
     startHeadingDeg: previous.endHeadingDeg,
     endHeadingDeg: previous.endHeadingDeg,
     tangentLengthMm,
-    startSetbackMm,
-    endSetbackMm,
+    minLengthMm,
     isTooShort: remainingMm < -LENGTH_TOLERANCE_MM,
   };
 }
 
 function computeBendLayout(
-  { radiusMm, angleDeg, direction }: Bend,
+  { radiusMm, angleDeg, direction }: BendShape,
   previous: SegmentEnd,
   bendIndex: number,
   bender: Part["bender"],
 ): BendLayout {
-  const arcLengthFactor = bender && matchesDieRadius(bender, radiusMm) ? bender.arcLengthFactor : 1;
+  const arcLengthFactor = getApplicableBender(bender, radiusMm)?.arcLengthFactor ?? 1;
   const arcMm = arcLengthFactor * radiusMm * angleDeg * RADIANS_PER_DEGREE;
   const turnSign = TURN_SIGNS[direction];
   const center = movePoint(previous.endPoint, previous.endHeadingDeg + 90 * turnSign, radiusMm);
@@ -77,7 +83,7 @@ function createBendMark({ bendIndex, startPosMm, endPosMm, arcMm }: BendLayout):
 
 /** Derives the geometry, totals and centerline marks of a part. Nothing is rounded. */
 export function computeLayout(part: Part): Layout {
-  const halfDiameterMm = (part.outerDiameterMm ?? 0) / 2;
+  const halfDiameterMm = getHalfDiameterMm(part);
   const segments: SegmentLayout[] = [];
   const marks: BendMark[] = [];
   let hasTooShortStraight = false;
@@ -96,8 +102,8 @@ export function computeLayout(part: Part): Layout {
       current = computeStraightLayout(
         segment,
         previous,
-        computeAdjacentSetbackMm(segment, part.segments[index - 1], halfDiameterMm),
-        computeAdjacentSetbackMm(segment, part.segments[index + 1], halfDiameterMm),
+        computeAdjacentSetbackMm(segment, part.segments[index - 1], halfDiameterMm) +
+          computeAdjacentSetbackMm(segment, part.segments[index + 1], halfDiameterMm),
       );
       hasTooShortStraight ||= current.isTooShort;
     }

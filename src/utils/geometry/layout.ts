@@ -1,12 +1,13 @@
-import type { Direction, Project } from "../project/schema";
 import type { Point } from "./point";
+import type { Direction, Project, SegmentShape } from "../project/schema";
 
 /** The fields of a project that determine its geometry. */
-export type Part = Pick<
-  Project,
-  "segments" | "outerDiameterMm" | "startAllowanceMm" | "endAllowanceMm"
-> &
-  Partial<Pick<Project, "viewRotationDeg" | "bender">>;
+export interface Part
+  extends
+    Pick<Project, "outerDiameterMm" | "startAllowanceMm" | "endAllowanceMm">,
+    Partial<Pick<Project, "viewRotationDeg" | "bender">> {
+  segments: readonly SegmentShape[];
+}
 
 export interface Bounds {
   minX: number;
@@ -30,10 +31,9 @@ export interface StraightLayout extends BaseSegmentLayout {
   type: "straight";
   /** The straight tube between the adjacent bends; 0 when `isTooShort`. */
   tangentLengthMm: number;
-  /** How much of the typed length lies within the previous and the next bend. */
-  startSetbackMm: number;
-  endSetbackMm: number;
-  /** Whether the setbacks exceed the typed length. */
+  /** How much of the typed length lies within the adjacent bends: the sum of their setbacks. */
+  minLengthMm: number;
+  /** Whether the typed length is below `minLengthMm`. */
   isTooShort: boolean;
 }
 
@@ -70,4 +70,9 @@ export interface Layout {
   bounds: Bounds;
   /** While true, the totals and marks describe no real part and must not be shown. */
   hasTooShortStraight: boolean;
+}
+
+/** 0 when the outer diameter is unknown, which reduces the tube to its centerline. */
+export function getHalfDiameterMm({ outerDiameterMm }: Pick<Part, "outerDiameterMm">): number {
+  return (outerDiameterMm ?? 0) / 2;
 }

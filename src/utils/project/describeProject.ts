@@ -1,6 +1,6 @@
+import type { Direction, LengthReference, Project } from "./schema";
 import { formatLength, getTubeSizeFormat } from "../units/formatLength";
 import type { LengthFormat } from "../units/units";
-import type { Direction, LengthReference, Project } from "./schema";
 
 export const DIRECTION_LABELS: Record<Direction, string> = { L: "Left", R: "Right" };
 

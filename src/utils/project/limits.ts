@@ -15,6 +15,8 @@ export const WALL_RULE = createPositiveRule(
   OUTER_DIAMETER_RULE.max / 2,
 );
 
+export const DIAMETER_BELOW_WALL_MESSAGE = "Enter an outer diameter of at least twice the wall.";
+
 export const ALLOWANCE_RULE: NumberRule = {
   kind: "length",
   noun: "an allowance",

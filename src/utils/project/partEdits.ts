@@ -1,6 +1,7 @@
-// Whole-part edits. Each mutates `project`, which is an immer draft in the app.
-
 import type { Project } from "./schema";
+
+/** Mutates `project`, which is an immer draft. */
+export type ProjectEdit = (project: Project) => void;
 
 export function mirrorPart(project: Project): void {
   for (const segment of project.segments) {

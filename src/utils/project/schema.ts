@@ -18,14 +18,14 @@ import {
 
 export const SCHEMA_VERSION = 1;
 
-const lengthReferenceSchema = z.enum(["tangent", "apex", "outside", "inside"]);
+export const LENGTH_REFERENCES = ["tangent", "apex", "outside", "inside"] as const;
 
 const straightSchema = z.object({
   id: idSchema,
   type: z.literal("straight"),
   /** The length as typed. `lengthReference` says which points it was measured between. */
   lengthMm: createNumberSchema(LENGTH_RULE),
-  lengthReference: lengthReferenceSchema.default("tangent"),
+  lengthReference: z.enum(LENGTH_REFERENCES).default("tangent"),
 });
 
 const bendSchema = z.object({
@@ -38,18 +38,23 @@ const bendSchema = z.object({
 
 const segmentSchema = z.discriminatedUnion("type", [straightSchema, bendSchema]);
 
-export type LengthReference = z.infer<typeof lengthReferenceSchema>;
+export type LengthReference = (typeof LENGTH_REFERENCES)[number];
 export type Straight = z.infer<typeof straightSchema>;
 export type Bend = z.infer<typeof bendSchema>;
 export type Segment = z.infer<typeof segmentSchema>;
 export type Direction = Bend["direction"];
+
+/** Segments without their ids: all that geometry needs, and what a template emits. */
+export type StraightShape = Omit<Straight, "id">;
+export type BendShape = Omit<Bend, "id">;
+export type SegmentShape = StraightShape | BendShape;
 
 /** Whether the reference is a face of the tube, whose position depends on the outer diameter. */
 export function isFaceReference(reference: LengthReference): boolean {
   return reference === "outside" || reference === "inside";
 }
 
-export function requiresOuterDiameter(segments: readonly Segment[]): boolean {
+export function requiresOuterDiameter(segments: readonly SegmentShape[]): boolean {
   return segments.some(
     (segment) => segment.type === "straight" && isFaceReference(segment.lengthReference),
   );

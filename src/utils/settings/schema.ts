@@ -2,14 +2,14 @@ import { MAX_MATERIAL_LENGTH } from "../project/limits";
 import { INCH_FORMATS, UNITS } from "../units/units";
 import { z } from "../zod";
 
-const projectSortSchema = z.enum([
+export const PROJECT_SORTS = [
   "newest",
   "oldest",
   "nameAscending",
   "nameDescending",
   "shortest",
   "longest",
-]);
+] as const;
 
 const projectFiltersSchema = z.object({
   material: z.string().max(MAX_MATERIAL_LENGTH).nullable(),
@@ -17,7 +17,7 @@ const projectFiltersSchema = z.object({
   modifiedWithinDays: z.literal([7, 30]).nullable(),
 });
 
-export type ProjectSort = z.infer<typeof projectSortSchema>;
+export type ProjectSort = (typeof PROJECT_SORTS)[number];
 export type ProjectFilters = z.infer<typeof projectFiltersSchema>;
 
 export const NO_FILTERS: ProjectFilters = {
@@ -30,7 +30,7 @@ export const settingsSchema = z.object({
   units: z.enum(UNITS).default("mm"),
   inchFormat: z.enum(INCH_FORMATS).default("decimal"),
   theme: z.enum(["system", "light", "dark"]).default("system"),
-  lastSort: projectSortSchema.catch("newest"),
+  lastSort: z.enum(PROJECT_SORTS).catch("newest"),
   lastFilters: projectFiltersSchema.catch(NO_FILTERS),
 });
 

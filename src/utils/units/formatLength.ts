@@ -1,8 +1,17 @@
 import { countSteps, type RoundingMode } from "./rounding";
-import { convertFromMm, type LengthFormat } from "./units";
+import { convertFromMm, convertToMm, type LengthFormat } from "./units";
 
+const STEPS_PER_MM = 10;
+const STEPS_PER_INCH = { decimal: 1000, "1/16": 16, "1/32": 32 } as const;
 const DECIMAL_COUNTS = { mm: 1, in: 3 } as const;
-const DENOMINATORS = { "1/16": 16, "1/32": 32 } as const;
+
+function getStepsPerUnit({ units, inchFormat }: LengthFormat): number {
+  return units === "mm" ? STEPS_PER_MM : STEPS_PER_INCH[inchFormat];
+}
+
+export function isFractional({ units, inchFormat }: LengthFormat): boolean {
+  return units === "in" && inchFormat !== "decimal";
+}
 
 /** Formats `stepCount / denominator` as a reduced mixed number. `denominator` is a power of two. */
 function formatFraction(stepCount: number, denominator: number): string {
@@ -17,17 +26,13 @@ function formatFraction(stepCount: number, denominator: number): string {
 /** Formats a length without its unit. The exact value is converted first and rounded once. */
 export function formatLength(
   lengthMm: number,
-  { units, inchFormat }: LengthFormat,
+  format: LengthFormat,
   mode: RoundingMode = "nearest",
 ): string {
-  const value = convertFromMm(lengthMm, units);
-  if (units === "in" && inchFormat !== "decimal") {
-    const denominator = DENOMINATORS[inchFormat];
-    return formatFraction(countSteps(value, denominator, mode), denominator);
-  }
-  const decimalCount = DECIMAL_COUNTS[units];
-  const scale = 10 ** decimalCount;
-  return (countSteps(value, scale, mode) / scale).toFixed(decimalCount);
+  const stepsPerUnit = getStepsPerUnit(format);
+  const stepCount = countSteps(convertFromMm(lengthMm, format.units), stepsPerUnit, mode);
+  if (isFractional(format)) return formatFraction(stepCount, stepsPerUnit);
+  return (stepCount / stepsPerUnit).toFixed(DECIMAL_COUNTS[format.units]);
 }
 
 export function formatLengthWithUnit(
@@ -36,6 +41,13 @@ export function formatLengthWithUnit(
   mode: RoundingMode = "nearest",
 ): string {
   return `${formatLength(lengthMm, format, mode)} ${format.units}`;
+}
+
+/** The smallest length of at least `lengthMm` that `format` displays exactly. */
+export function roundLengthUp(lengthMm: number, format: LengthFormat): number {
+  const stepsPerUnit = getStepsPerUnit(format);
+  const stepCount = countSteps(convertFromMm(lengthMm, format.units), stepsPerUnit, "up");
+  return convertToMm(stepCount / stepsPerUnit, format.units);
 }
 
 /** The format of outer diameters and walls, which stay decimal: a 0.120 in wall is not 1/8 in. */

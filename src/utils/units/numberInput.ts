@@ -1,13 +1,16 @@
 import { createFailure, createSuccess, type Result } from "../result";
 import { ANGLE_DECIMAL_COUNT } from "./formatAngle";
-import { formatLength, getTubeSizeFormat } from "./formatLength";
-import { isInRange, type NumberRule } from "./numberRule";
+import { formatLength, getTubeSizeFormat, isFractional } from "./formatLength";
+import { isInRange, isLengthKind, type NumberRule } from "./numberRule";
 import { parseLength } from "./parseLength";
 import { normalizeNumberText, parseSignedNumber } from "./parseNumber";
 import { formatDecimal, type RoundingMode } from "./rounding";
 import { convertFromMm, type LengthFormat } from "./units";
 
 const SYMBOLS = { angle: "°", percent: "%", factor: "" } as const;
+
+/** The displayed number for a value of 1. */
+const DISPLAY_SCALES = { angle: 1, percent: 100, factor: 1 } as const;
 
 /** A field shows lengths one decimal finer than the display, so that 19.05 reopens as typed. */
 const INPUT_DECIMAL_COUNTS = { mm: 2, in: 4, angle: ANGLE_DECIMAL_COUNT, percent: 2, factor: 4 };
@@ -20,21 +23,30 @@ const UNFINISHED_PATTERNS = [
 const TWO_DIGIT_TAPE_DENOMINATORS = [16, 32, 64];
 
 export function getUnitLabel({ kind }: NumberRule, { units }: LengthFormat): string {
-  return kind === "length" || kind === "tubeSize" ? units : SYMBOLS[kind];
+  return isLengthKind(kind) ? units : SYMBOLS[kind];
 }
 
 /** The text with which a field opens. A value between two tape marks opens as a decimal. */
 export function formatNumberInput(value: number, rule: NumberRule, format: LengthFormat): string {
   const { kind } = rule;
-  if (kind !== "length" && kind !== "tubeSize") {
-    return formatDecimal(value, INPUT_DECIMAL_COUNTS[kind]);
+  if (!isLengthKind(kind)) {
+    return formatDecimal(value * DISPLAY_SCALES[kind], INPUT_DECIMAL_COUNTS[kind]);
   }
-  const isFractional =
-    kind === "length" && format.units === "in" && format.inchFormat !== "decimal";
+
   const finestFormat: LengthFormat = { units: "in", inchFormat: "1/32" };
   const fraction = formatLength(value, finestFormat, "down");
-  if (isFractional && fraction === formatLength(value, finestFormat, "up")) return fraction;
+  const isOnTapeMark = fraction === formatLength(value, finestFormat, "up");
+  if (kind === "length" && isFractional(format) && isOnTapeMark) return fraction;
   return formatDecimal(convertFromMm(value, format.units), INPUT_DECIMAL_COUNTS[format.units]);
+}
+
+export function formatNumberWithUnit(
+  value: number,
+  rule: NumberRule,
+  format: LengthFormat,
+): string {
+  const separator = isLengthKind(rule.kind) ? " " : "";
+  return formatNumberInput(value, rule, format) + separator + getUnitLabel(rule, format);
 }
 
 function formatLimit(
@@ -44,7 +56,7 @@ function formatLimit(
   mode: RoundingMode,
 ): string {
   const { kind } = rule;
-  if (kind !== "length" && kind !== "tubeSize") return `${limit}${SYMBOLS[kind]}`;
+  if (!isLengthKind(kind)) return formatNumberWithUnit(limit, rule, format);
   if (limit === 0) return "0";
   const text = formatLength(limit, kind === "tubeSize" ? getTubeSizeFormat(format) : format, mode);
   return `${text.replace(/\.0+$/, "")} ${format.units}`;
@@ -59,6 +71,12 @@ function describeRange(rule: NumberRule, format: LengthFormat): string {
     : `Enter ${rule.noun} above ${min} and up to ${max}.`;
 }
 
+function parseValue(text: string, kind: NumberRule["kind"], format: LengthFormat): Result<number> {
+  if (isLengthKind(kind)) return parseLength(text, format.units);
+  const number = parseSignedNumber(text, SYMBOLS[kind]);
+  return number.ok ? createSuccess(number.value / DISPLAY_SCALES[kind]) : number;
+}
+
 /** Parses the text of a field and checks it against `rule`. Lengths are returned in millimeters. */
 export function parseNumberInput(
   text: string,
@@ -71,12 +89,10 @@ export function parseNumberInput(
       ? createFailure(`Enter ${rule.noun}.`)
       : createSuccess(emptyValue);
   }
-  const number =
-    kind === "length" || kind === "tubeSize"
-      ? parseLength(text, format.units)
-      : parseSignedNumber(text, SYMBOLS[kind]);
-  if (number.ok && !isInRange(number.value, rule))
+  const number = parseValue(text, kind, format);
+  if (number.ok && !isInRange(number.value, rule)) {
     return createFailure(describeRange(rule, format));
+  }
   return number;
 }
 

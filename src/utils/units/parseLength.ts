@@ -28,8 +28,9 @@ function parseFeetAndInches(feetText: string, inchText: string): Result<number> 
   const inches = parseNumber(inchText.replace(INCH_SUFFIX, ""));
   if (!inches.ok) return inches;
   // Also refuses 1'250, where the apostrophe is a Swiss thousands separator.
-  if (inches.value >= INCHES_PER_FOOT)
+  if (inches.value >= INCHES_PER_FOOT) {
     return createFailure("Enter under 12 inches after the feet.");
+  }
   return createSuccess((feet.value * INCHES_PER_FOOT + inches.value) * MM_PER_INCH);
 }
 

@@ -3,6 +3,9 @@ export const MM_PER_INCH = 25.4;
 export const UNITS = ["mm", "in"] as const;
 export type Units = (typeof UNITS)[number];
 
+/** Completes "in …". */
+export const UNIT_NAMES: Record<Units, string> = { mm: "mm", in: "inches" };
+
 export const INCH_FORMATS = ["decimal", "1/16", "1/32"] as const;
 export type InchFormat = (typeof INCH_FORMATS)[number];
 

@@ -1,0 +1,140 @@
+// Pictures that explain a bender's values and its calibration. They are not to scale.
+
+import type { Drawing, Size } from "./drawing";
+import { buildMeasuredPart, type Measurement, type MeasurementTarget } from "./measuredPart";
+import { computeLayout } from "../geometry/computeLayout";
+import { createStraightDimension, createWidthDimension, SIDES_DEG } from "../geometry/dimension";
+import { createBend, createPart, createStraight } from "../project/segmentShapes";
+
+const DIAMETER_MM = 50;
+const MARK_MM = 330;
+const BEND_START_MM = 420;
+const MARK_OFFSET_MM = 150;
+
+const STRAIGHT_TUBE = createPart([createStraight(1000, "tangent")], DIAMETER_MM);
+const BENT_TUBE = createPart(
+  [
+    createStraight(BEND_START_MM, "tangent"),
+    createBend(130, 90, "L"),
+    createStraight(200, "tangent"),
+  ],
+  DIAMETER_MM,
+);
+const LIGHTLY_BENT_TUBE = createPart(
+  [
+    createStraight(BEND_START_MM, "tangent"),
+    createBend(700, 28, "L"),
+    createStraight(120, "tangent"),
+  ],
+  DIAMETER_MM,
+);
+
+const HALF_BENT_TUBE = createPart(
+  [
+    createStraight(BEND_START_MM, "tangent"),
+    createBend(130, 45, "L"),
+    createStraight(300, "tangent"),
+  ],
+  DIAMETER_MM,
+);
+
+const TEST_BEND_PARTS = {
+  die: BENT_TUBE,
+  blank: STRAIGHT_TUBE,
+  angle: BENT_TUBE,
+  legs: BENT_TUBE,
+  secondAngle: HALF_BENT_TUBE,
+};
+
+export type TestBendView = keyof typeof TEST_BEND_PARTS;
+
+function createSpanAbove(fromMm: number, toMm: number): MeasurementTarget {
+  const from = { x: fromMm, y: 0 };
+  return {
+    dimension: {
+      from,
+      to: { x: toMm, y: 0 },
+      sideDeg: SIDES_DEG.above,
+      anchor: { x: 0, y: DIAMETER_MM / 2 },
+    },
+  };
+}
+
+/** The test tube, with the measurement of the field `activeName` highlighted. */
+export function buildTestBendIllustration(
+  view: TestBendView,
+  activeName: string | null,
+  size: Size,
+): Drawing {
+  const part = TEST_BEND_PARTS[view];
+  const layout = computeLayout(part);
+  const createLeg = (index: number): MeasurementTarget => ({
+    dimension: createStraightDimension(layout.segments, index, "outside", DIAMETER_MM / 2),
+  });
+
+  function listMeasurements(): Measurement[] {
+    switch (view) {
+      case "die":
+        return [{ target: { bendIndexes: "all" }, text: "Radius", isHighlighted: true }];
+      case "angle":
+      case "secondAngle":
+        return [{ target: { bendIndexes: "all" }, text: "Angle", isHighlighted: true }];
+      case "blank":
+        return [
+          {
+            target: createSpanAbove(0, MARK_MM),
+            text: "Mark at",
+            isHighlighted: activeName === "markMm",
+          },
+          {
+            target: { dimension: createWidthDimension(layout.bounds), row: 2 },
+            text: "Cut length",
+            isHighlighted: activeName === "cutLengthMm",
+          },
+          {
+            target: { markPoint: { x: MARK_MM, y: 0 }, sideDeg: SIDES_DEG.below },
+            text: "Mark",
+            isHighlighted: false,
+          },
+        ];
+      case "legs":
+        return [
+          {
+            target: createLeg(0),
+            text: "Clamped leg",
+            isHighlighted: activeName === "clampedLegMm",
+          },
+          { target: createLeg(2), text: "Free leg", isHighlighted: activeName === "freeLegMm" },
+          {
+            target: { markPoint: { x: 0, y: 0 }, sideDeg: SIDES_DEG.above },
+            text: "Clamped end",
+            isHighlighted: false,
+          },
+        ];
+    }
+  }
+
+  return buildMeasuredPart(part, layout, listMeasurements(), size);
+}
+
+/** A bend that starts before or after the mark, as seen from the clamped end on the left. */
+export function buildMarkOffsetIllustration(bendStart: "before" | "after", size: Size): Drawing {
+  const markPoint =
+    bendStart === "after"
+      ? { x: BEND_START_MM - MARK_OFFSET_MM, y: 0 }
+      : { x: BEND_START_MM + MARK_OFFSET_MM, y: 16 };
+  const measurements = [
+    {
+      target: { markPoint: { x: 0, y: 0 }, sideDeg: SIDES_DEG.below },
+      text: "Clamp",
+      isHighlighted: false,
+    },
+    {
+      target: { markPoint: { x: BEND_START_MM, y: 0 }, sideDeg: SIDES_DEG.below },
+      text: "Bend starts",
+      isHighlighted: false,
+    },
+    { target: { markPoint, sideDeg: SIDES_DEG.above }, text: "Your mark", isHighlighted: true },
+  ];
+  return buildMeasuredPart(LIGHTLY_BENT_TUBE, computeLayout(LIGHTLY_BENT_TUBE), measurements, size);
+}

@@ -1,0 +1,209 @@
+import { buildDimension } from "./dimensionShapes";
+import type { Drawing, Size } from "./drawing";
+import { getTubeWidth, getVisibleIndexes, type Annotation, type Scene } from "./scene";
+import { buildSegmentLabels } from "./segmentLabels";
+import { buildStartMarker } from "./startMarker";
+import {
+  buildAllowanceShape,
+  buildHighlightShapes,
+  buildTickShapes,
+  buildTubeShapes,
+  getBlankEnds,
+} from "./tubeShapes";
+import {
+  convertToPart,
+  createUniformInsets,
+  fitViewport,
+  type Insets,
+  type Viewport,
+} from "./viewport";
+import { extendBounds } from "../geometry/bounds";
+import {
+  createHeightDimension,
+  createStraightDimension,
+  createWidthDimension,
+  getDimensionLengthMm,
+  type Dimension,
+} from "../geometry/dimension";
+import { getHalfDiameterMm, type Bounds, type Layout, type Part } from "../geometry/layout";
+import { findNearestSegmentIndex } from "../geometry/nearestSegment";
+import type { Point } from "../geometry/point";
+import { getSegment } from "../geometry/segmentPoints";
+import { getSizeReferenceLabel } from "../project/describeSize";
+import { formatLength, formatLengthWithUnit } from "../units/formatLength";
+import type { LengthFormat } from "../units/units";
+
+/** Distances from the tube, in dp. */
+const SELECTED_DIMENSION_DISTANCE = 20;
+const OVERALL_DIMENSION_DISTANCE = 42;
+const LABEL_INSET = 33;
+const OVERALL_DIMENSION_INSET = 65;
+const MAX_TAP_DISTANCE = 24;
+
+export interface SchematicOptions {
+  part: Part;
+  layout: Layout;
+  size: Size;
+  format: LengthFormat;
+  selectedIndex: number | null;
+  showsSegmentNumbers: boolean;
+  showsOverallSize: boolean;
+  /** The size of the controls that cover the top left corner. */
+  controlsSize?: Size;
+  /** The height of the caption that covers the top edge. */
+  captionHeight?: number;
+}
+
+const NO_CONTROLS: Size = { width: 0, height: 0 };
+
+function findSelectedDimension({
+  part,
+  layout,
+  selectedIndex,
+}: SchematicOptions): Dimension | null {
+  if (selectedIndex === null) return null;
+  const segment = part.segments[selectedIndex];
+  const segmentLayout = layout.segments[selectedIndex];
+  if (
+    segment?.type !== "straight" ||
+    segmentLayout?.type !== "straight" ||
+    segmentLayout.isTooShort
+  ) {
+    return null;
+  }
+  return createStraightDimension(
+    layout.segments,
+    selectedIndex,
+    segment.lengthReference,
+    getHalfDiameterMm(part),
+  );
+}
+
+function getInsets({ size, showsOverallSize, captionHeight = 0 }: SchematicOptions): Insets {
+  // On a very low canvas the part takes priority over the labels around it.
+  const verticalInset = Math.min(LABEL_INSET, size.height / 6);
+  const insets = {
+    ...createUniformInsets(LABEL_INSET),
+    top: verticalInset + captionHeight,
+    bottom: verticalInset,
+  };
+  return showsOverallSize
+    ? { ...insets, right: OVERALL_DIMENSION_INSET, bottom: OVERALL_DIMENSION_INSET }
+    : insets;
+}
+
+function isClearOfControls(
+  { segments }: Layout,
+  viewport: Viewport,
+  { width, height }: Size,
+): boolean {
+  const clearanceMm = (height / 2 + LABEL_INSET) / viewport.scale;
+  return [height / 2, width - height / 2].every(
+    (x) =>
+      findNearestSegmentIndex(
+        segments,
+        convertToPart({ x, y: height / 2 }, viewport),
+        clearanceMm,
+      ) === null,
+  );
+}
+
+/** Fits the whole canvas or, when the controls would cover the tube, the larger area beside them. */
+export function fitSchematic(options: SchematicOptions): Viewport {
+  const { part, layout, size, controlsSize } = options;
+  const { start, end } = getBlankEnds(part, layout);
+  const dimension = findSelectedDimension(options);
+  const bounds = extendBounds(
+    layout.bounds,
+    dimension ? [start, end, dimension.from, dimension.to] : [start, end],
+  );
+  const insets = getInsets(options);
+  const centered = fitViewport(bounds, size, insets);
+  if (!controlsSize || isClearOfControls(layout, centered, controlsSize)) return centered;
+
+  const below = fitViewport(bounds, size, {
+    ...insets,
+    top: Math.max(insets.top, controlsSize.height + 20),
+  });
+  const beside = fitViewport(bounds, size, {
+    ...insets,
+    left: Math.max(insets.left, controlsSize.width + 24),
+  });
+  return below.scale >= beside.scale ? below : beside;
+}
+
+function buildAnnotations(scene: Scene, options: SchematicOptions): Annotation[] {
+  const { part, layout, format } = options;
+  const annotations = [buildStartMarker(scene)];
+
+  if (options.showsOverallSize && !layout.hasTooShortStraight) {
+    const width = createWidthDimension(layout.bounds);
+    const height = createHeightDimension(layout.bounds);
+    const style = { distance: OVERALL_DIMENSION_DISTANCE, isHighlighted: false };
+    const widthText = `${formatLength(getDimensionLengthMm(width), format)} ${getSizeReferenceLabel(part)}`;
+    const heightText = formatLength(getDimensionLengthMm(height), format);
+    annotations.push(
+      buildDimension(scene, width, { ...style, text: widthText }),
+      buildDimension(scene, height, { ...style, text: heightText }),
+    );
+  }
+
+  const selected = findSelectedDimension(options);
+  if (selected) {
+    const text = formatLengthWithUnit(getDimensionLengthMm(selected), format);
+    annotations.push(
+      buildDimension(scene, selected, {
+        text,
+        distance: SELECTED_DIMENSION_DISTANCE,
+        isHighlighted: true,
+      }),
+    );
+  }
+  return annotations;
+}
+
+/** The picture of a part, as the Editor, the step view and the PDF show it. */
+export function buildSchematic(
+  options: SchematicOptions,
+  viewport = fitSchematic(options),
+): Drawing {
+  const { part, layout, size, selectedIndex, controlsSize = NO_CONTROLS } = options;
+  if (layout.segments.length === 0) return { ...size, shapes: [] };
+
+  const scene = { part, layout, size, viewport };
+  const visibleIndexes = getVisibleIndexes(scene);
+  const visibleSegments = visibleIndexes.map((index) => getSegment(layout.segments, index));
+  const selectedSegments =
+    selectedIndex === null ? [] : [getSegment(layout.segments, selectedIndex)];
+  const annotations = buildAnnotations(scene, options);
+  const controlsBounds: Bounds = {
+    minX: 0,
+    minY: 0,
+    maxX: controlsSize.width,
+    maxY: controlsSize.height,
+  };
+  const obstacles = [controlsBounds, ...annotations.map(({ textBounds }) => textBounds)];
+  return {
+    ...size,
+    shapes: [
+      buildAllowanceShape(scene),
+      ...buildTubeShapes(scene, visibleSegments),
+      ...buildTickShapes(scene, visibleSegments),
+      ...buildHighlightShapes(scene, selectedSegments),
+      ...annotations.flatMap(({ shapes }) => shapes),
+      ...(options.showsSegmentNumbers
+        ? buildSegmentLabels(scene, { visibleIndexes, selectedIndex, obstacles })
+        : []),
+    ],
+  };
+}
+
+/** The index of the segment that a tap at the screen point `tap` selects, or null. */
+export function findTappedSegmentIndex(scene: Scene, tap: Point): number | null {
+  const maxDistanceMm = (getTubeWidth(scene) / 2 + MAX_TAP_DISTANCE) / scene.viewport.scale;
+  return findNearestSegmentIndex(
+    scene.layout.segments,
+    convertToPart(tap, scene.viewport),
+    maxDistanceMm,
+  );
+}

@@ -1,0 +1,53 @@
+import { clamp } from "../clamp";
+import type { Viewport } from "./viewport";
+import type { Point } from "../geometry/point";
+
+const MIN_FACTOR = 0.5;
+/** Android keeps path coordinates as 32-bit floats. */
+const MAX_FACTOR = 100;
+
+/** The user's pinch and pan, applied to the fitted picture: screen = fitted × factor + offset. */
+export interface Zoom {
+  factor: number;
+  offsetX: number;
+  offsetY: number;
+}
+
+export const FIT_ZOOM: Zoom = { factor: 1, offsetX: 0, offsetY: 0 };
+
+export function applyZoom(
+  { scale, origin }: Viewport,
+  { factor, offsetX, offsetY }: Zoom,
+): Viewport {
+  return {
+    scale: scale * factor,
+    origin: { x: origin.x * factor + offsetX, y: origin.y * factor + offsetY },
+  };
+}
+
+/** Scales by `scaleChange`, keeping the picture under the screen point `focus` stationary. */
+export function scaleZoom(zoom: Zoom, scaleChange: number, focus: Point): Zoom {
+  const factor = clamp(zoom.factor * scaleChange, MIN_FACTOR, MAX_FACTOR);
+  const appliedChange = factor / zoom.factor;
+  // Two fingers on one point make a pinch report 0 / 0.
+  if (Number.isNaN(appliedChange)) return zoom;
+  return {
+    factor,
+    offsetX: focus.x - (focus.x - zoom.offsetX) * appliedChange,
+    offsetY: focus.y - (focus.y - zoom.offsetY) * appliedChange,
+  };
+}
+
+export function panZoom(zoom: Zoom, changeX: number, changeY: number): Zoom {
+  return { ...zoom, offsetX: zoom.offsetX + changeX, offsetY: zoom.offsetY + changeY };
+}
+
+/** Interpolates from `zoom` at a `progress` of 0 to the fit at 1. */
+export function interpolateToFit(zoom: Zoom, progress: number): Zoom {
+  const remainder = 1 - progress;
+  return {
+    factor: progress + zoom.factor * remainder,
+    offsetX: zoom.offsetX * remainder,
+    offsetY: zoom.offsetY * remainder,
+  };
+}
