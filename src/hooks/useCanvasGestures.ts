@@ -1,0 +1,54 @@
+import { useEffect, useState } from "react";
+import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { createZoomController } from "./zoomController";
+import { FIT_ZOOM, panZoom, scaleZoom, type Zoom } from "../utils/drawing/zoom";
+import type { Point } from "../utils/geometry/point";
+
+const MAX_TAP_MOVEMENT = 12;
+const FIT_DURATION_MS = 220;
+
+/**
+ * Pinch, two-finger pan, double-tap to fit, and tap. The callbacks run on the JavaScript thread,
+ * which redraws at each zoom so that strokes and labels keep their size.
+ */
+export function useCanvasGestures(onTap: (point: Point, zoom: Zoom) => void): {
+  zoom: Zoom;
+  gesture: ComposedGesture;
+} {
+  const [zoom, setZoom] = useState(FIT_ZOOM);
+  const [controller] = useState(() => createZoomController(setZoom));
+  const fitDurationMs = useReducedMotion() ? 0 : FIT_DURATION_MS;
+  useEffect(() => controller.stop, [controller]);
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      controller.update((current) => scaleZoom(current, scaleChange, { x: focalX, y: focalY })),
+    );
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) =>
+      controller.update((current) => panZoom(current, changeX, changeY)),
+    );
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(2 * MAX_TAP_MOVEMENT)
+    .onStart(() => controller.animateToFit(fitDurationMs));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .withTestId("canvas-tap")
+    .maxDistance(MAX_TAP_MOVEMENT)
+    .onStart(({ x, y }) => onTap({ x, y }, zoom));
+
+  // The taps are simultaneous, since waiting for the double tap to fail would delay a selection.
+  const gesture = Gesture.Race(
+    Gesture.Simultaneous(pinch, pan),
+    Gesture.Simultaneous(doubleTap, tap),
+  );
+  return { zoom, gesture };
+}
