@@ -1,0 +1,80 @@
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { getKeyRows, type KeyAction, type KeyDefinition } from "./keypadLayouts";
+import type { KeypadController } from "../../hooks/useNumberForm";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { useWindowClass } from "../../hooks/useWindowClass";
+import { createStyleHook } from "../theme/theme";
+import { RADII, TOUCH_TARGET } from "../theme/tokens";
+import { AppIcon } from "../ui/AppIcon";
+import { AppText } from "../ui/AppText";
+import { Touchable } from "../ui/Touchable";
+
+/** Half the gap between two keys. It belongs to the key's touch area, so no tap is lost. */
+const KEY_PADDING = 3;
+const ROW_HEIGHT = 55;
+
+interface KeyProps {
+  definition: KeyDefinition;
+  onAction(action: KeyAction): void;
+}
+
+const Key = memo(function Key({ definition, onAction }: KeyProps): ReactNode {
+  const styles = useStyles();
+  const { label, spokenLabel = label, icon, tone, action, longPressAction } = definition;
+  return (
+    <Touchable
+      label={spokenLabel}
+      onPress={() => onAction(action)}
+      onLongPress={longPressAction && (() => onAction(longPressAction))}
+      style={styles.touchArea}
+    >
+      <View style={[styles.key, styles[tone]]}>
+        {icon ? (
+          <AppIcon name={icon} />
+        ) : (
+          <AppText
+            variant={label.length > 1 && tone !== "digit" ? "bodyStrong" : "key"}
+            color={tone === "primary" ? "onPrimary" : "onSurface"}
+          >
+            {label}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+/** The app's own number pad: system pads have no slash and would cover the drawing. */
+export function Keypad({ field, isLastField, goToNext, finish }: KeypadController): ReactNode {
+  const styles = useStyles();
+  const height = useWindowClass().isShort ? TOUCH_TARGET : ROW_HEIGHT;
+  const runAction = useStableCallback((action: KeyAction) => {
+    if (action === "next") goToNext();
+    else if (action === "done") finish();
+    else field.pressKey(action);
+  });
+
+  return (
+    <View role="group" aria-label="Keypad" style={styles.keypad}>
+      {getKeyRows(field.keypadLayout, isLastField).map((definitions, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, { height }]}>
+          {definitions.map((definition) => (
+            <Key key={definition.label} definition={definition} onAction={runAction} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  keypad: { marginHorizontal: -KEY_PADDING },
+  row: { flexDirection: "row" },
+  touchArea: { flex: 1, padding: KEY_PADDING },
+  key: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.field },
+  digit: { backgroundColor: colors.background },
+  function: { backgroundColor: colors.surfaceVariant },
+  primary: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,90 @@
+import type { Palette } from "../../utils/drawing/drawing";
+
+export const LIGHT_COLORS = {
+  background: "#F3F5F9",
+  surface: "#FFFFFF",
+  surfaceVariant: "#E8ECF4",
+  onSurface: "#111827",
+  onSurfaceVariant: "#556073",
+  outlineVariant: "#D9DFEA",
+  primary: "#1D44B8",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#DFE7FC",
+  canvas: "#14285E",
+  canvasControl: "#2D3F6F",
+  onCanvas: "#FFFFFF",
+  onCanvasVariant: "#9DB1E3",
+  selection: "#FFC72C",
+  onSelection: "#1A1500",
+  selectionContainer: "#FFF3CC",
+  error: "#B42318",
+  errorContainer: "#FDE9E7",
+  warning: "#8A5200",
+  success: "#0B7350",
+  leftBend: "#086C7A",
+  leftBendContainer: "#D9F2F5",
+  rightBend: "#9C3D10",
+  rightBendContainer: "#FDE8DC",
+  scrim: "rgba(8, 12, 24, 0.5)",
+  shadow: "rgba(17, 24, 39, 0.2)",
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  background: "#0B0F19",
+  surface: "#161C2B",
+  surfaceVariant: "#232B3F",
+  onSurface: "#EEF2FA",
+  onSurfaceVariant: "#9EAAC0",
+  outlineVariant: "#2A3349",
+  primary: "#9DB7FF",
+  onPrimary: "#0A1A4A",
+  primaryContainer: "#223566",
+  canvas: "#0F1E47",
+  canvasControl: "#28365A",
+  onCanvas: "#FFFFFF",
+  onCanvasVariant: "#9DB1E3",
+  selection: "#FFC72C",
+  onSelection: "#1A1500",
+  selectionContainer: "#352D12",
+  error: "#FF9C92",
+  errorContainer: "#43191A",
+  warning: "#F5C267",
+  success: "#5FE0B0",
+  leftBend: "#6FD8E6",
+  leftBendContainer: "#12363D",
+  rightBend: "#FFB08A",
+  rightBendContainer: "#42251A",
+  scrim: "rgba(2, 4, 10, 0.65)",
+  shadow: "rgba(0, 0, 0, 0.55)",
+};
+
+/** The colors of a drawing on the canvas. Only the background differs between the themes. */
+export function getCanvasPalette({
+  canvas,
+  onCanvas,
+  onCanvasVariant,
+  selection,
+  onSelection,
+}: Colors): Palette {
+  return {
+    background: canvas,
+    grid: "rgba(255, 255, 255, 0.055)",
+    tube: "#DCE3EE",
+    tubeEdge: "#8D9BB8",
+    centerline: "#3A4C7A",
+    mark: selection,
+    selection,
+    selectionHalo: "rgba(255, 199, 44, 0.22)",
+    onSelection,
+    label: onCanvas,
+    dimension: onCanvasVariant,
+    start: DARK_COLORS.success,
+    error: DARK_COLORS.error,
+    bend: "#7F95CC",
+    tape: selection,
+    onTape: onSelection,
+  };
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+import { MESSAGE_TONES } from "./InlineMessage";
+import { Touchable } from "./Touchable";
+import type { ToastTone } from "../../hooks/toast";
+import { createStyleHook } from "../theme/theme";
+import { RADII, SPACING } from "../theme/tokens";
+
+function ToastCard({
+  tone,
+  toast,
+}: {
+  tone: ToastTone;
+  toast: ToastConfigParams<unknown>;
+}): ReactNode {
+  const styles = useStyles();
+  const { icon, color } = MESSAGE_TONES[tone];
+  const { text1: title, text2: detail, isVisible, hide } = toast;
+  if (!title) return null;
+  return (
+    <Touchable
+      label={`Dismiss: ${title}`}
+      accessibilityHint={detail}
+      aria-hidden={!isVisible}
+      onPress={() => hide()}
+      style={styles.toast}
+    >
+      <AppIcon name={icon} color={color} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {detail ? (
+          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={6}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const TOAST_CONFIG: Record<ToastTone, ToastConfig[string]> = {
+  success: (toast) => <ToastCard tone="success" toast={toast} />,
+  warning: (toast) => <ToastCard tone="warning" toast={toast} />,
+  error: (toast) => <ToastCard tone="error" toast={toast} />,
+};
+
+/** Hosts dialogs, menus and toasts. Each modal route has its own: on iOS the root's is behind it. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <>
+      <Portal.Host>{children}</Portal.Host>
+      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    width: "92%",
+    maxWidth: 480,
+    padding: 14,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+interface Props extends PressableProps {
+  /** What a screen reader speaks. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of the app's own controls: labelled, a button by default, and dimmed while pressed. */
+export function Touchable({ label, style, disabled, ...pressableProps }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.55 },
+  disabled: { opacity: 0.38 },
+});
