@@ -1,0 +1,14 @@
+/** Every screen draws its own header. */
+export const STACK_OPTIONS = { headerShown: false } as const;
+
+export const FORM_OPTIONS = {
+  presentation: "fullScreenModal",
+  animation: "slide_from_bottom",
+} as const;
+
+/** For a `RouteSheet`, which draws its own scrim and panel. */
+export const SHEET_OPTIONS = {
+  presentation: "transparentModal",
+  animation: "fade",
+  contentStyle: { backgroundColor: "transparent" },
+} as const;

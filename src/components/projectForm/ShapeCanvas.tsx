@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+
+import { useLengthFormat } from "../../hooks/useAppStores";
+import { buildMeasuredPart, type Measurement } from "../../utils/drawing/measuredPart";
+import type { TemplateResult } from "../../utils/templates/applyTemplate";
+import type { Template } from "../../utils/templates/template";
+import { formatNumberWithUnit } from "../../utils/units/numberInput";
+import type { LengthFormat } from "../../utils/units/units";
+import { Canvas } from "../schematic/Canvas";
+import { DrawingView } from "../schematic/DrawingView";
+
+interface Props {
+  template: Template;
+  result: TemplateResult | null;
+  activeFieldName: string | null;
+}
+
+function listMeasurements(
+  { template, result, activeFieldName }: Props,
+  format: LengthFormat,
+): Measurement[] {
+  return Object.entries(template.fields).flatMap(([name, { rule }]) => {
+    const target = result?.fieldTargets[name];
+    const value = result?.values[name];
+    if (target === undefined || value === undefined) return [];
+    return {
+      target,
+      text: formatNumberWithUnit(value, rule, format),
+      isHighlighted: name === activeFieldName,
+    };
+  });
+}
+
+/** The dimensioned drawing of a template, with the active field's measurement highlighted. */
+export function ShapeCanvas(props: Props): ReactNode {
+  const measurements = listMeasurements(props, useLengthFormat());
+  const { template, result } = props;
+  return (
+    <Canvas label={`${template.name} with its measurements`}>
+      {(size) =>
+        result && (
+          <DrawingView
+            drawing={buildMeasuredPart(result.part, result.layout, measurements, size)}
+          />
+        )
+      }
+    </Canvas>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { BendInstructions } from "./BendInstructions";
+import { CutInstructions } from "./CutInstructions";
+import { FinishInstructions } from "./FinishInstructions";
+import { MarkInstructions } from "./MarkInstructions";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import type { BendPlan } from "../../utils/marks/bendPlan";
+import { describeCorrections, DISCLAIMER } from "../../utils/marks/describePlan";
+import { getWorkStepTitle, type WorkStep } from "../../utils/marks/workSteps";
+import { SPACING } from "../theme/tokens";
+import { AppText } from "../ui/AppText";
+import { DirectionBadge } from "../ui/DirectionBadge";
+
+interface Props {
+  plan: BendPlan;
+  workStep: WorkStep;
+}
+
+function renderInstructions({ plan, workStep }: Props): ReactNode {
+  switch (workStep.kind) {
+    case "cut":
+      return <CutInstructions plan={plan} />;
+    case "mark":
+      return <MarkInstructions plan={plan} />;
+    case "bend":
+      return <BendInstructions plan={plan} bend={workStep.bend} cue={workStep.cue} />;
+    case "finish":
+      return <FinishInstructions plan={plan} />;
+  }
+}
+
+export function StepInstructions({ plan, workStep }: Props): ReactNode {
+  const title = getWorkStepTitle(workStep, plan);
+  const { bender } = plan.project;
+  useAnnouncement(title);
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {workStep.kind === "bend" && (
+          <>
+            <DirectionBadge direction={workStep.bend.direction} />
+            <AppText
+              color="onSurfaceVariant"
+              style={styles.count}
+            >{`${workStep.bentCount} of ${plan.steps.length}`}</AppText>
+          </>
+        )}
+      </View>
+      {renderInstructions({ plan, workStep })}
+      <AppText variant="caption" color="onSurfaceVariant">
+        {bender ? describeCorrections(bender) : DISCLAIMER}
+      </AppText>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  count: { marginLeft: "auto" },
+});
