@@ -11,6 +11,14 @@ const INCHES_PER_FOOT = 12;
 const INCH_SUFFIX = / ?(?:"|in\.?|inch|inches)$/;
 const FEET_AND_INCHES = /^(.*?) ?(?:'|ft|foot|feet)(?:\.(?!\d))?(?: ?-? ?(.+))?$/;
 
+/** Texts that would parse as feet and inches, but that have another likely meaning. */
+const AMBIGUOUS_FEET = [
+  // Swiss drawings write 1000 as 1'000.
+  { pattern: /\d'\d{3}/, message: "Enter no thousands separator, or under 12 inches after feet." },
+  // The point of "5ft.6" is an abbreviation mark or a decimal mark.
+  { pattern: /ft\.\d/, message: "Put a space between the feet and the inches." },
+] as const;
+
 const UNIT_SUFFIXES = [
   { suffix: / ?mm$/, mmPerUnit: 1 },
   { suffix: / ?cm$/, mmPerUnit: 10 },
@@ -27,7 +35,6 @@ function parseFeetAndInches(feetText: string, inchText: string): Result<number> 
   if (!feet.ok) return feet;
   const inches = parseNumber(inchText.replace(INCH_SUFFIX, ""));
   if (!inches.ok) return inches;
-  // Also refuses 1'250, where the apostrophe is a Swiss thousands separator.
   if (inches.value >= INCHES_PER_FOOT) {
     return createFailure("Enter under 12 inches after the feet.");
   }
@@ -38,6 +45,9 @@ function parseFeetAndInches(feetText: string, inchText: string): Result<number> 
 export function parseLength(rawText: string, units: Units): Result<number> {
   const text = normalizeQuotes(normalizeNumberText(rawText));
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return createFailure(NUMBER_TOO_LONG_MESSAGE);
+
+  const ambiguity = AMBIGUOUS_FEET.find(({ pattern }) => pattern.test(text));
+  if (ambiguity) return createFailure(ambiguity.message);
 
   const feetAndInches = FEET_AND_INCHES.exec(text);
   if (feetAndInches) {

@@ -19,8 +19,8 @@ const SYNTAX_ERRORS: readonly (readonly [RegExp, string])[] = [
 export function normalizeNumberText(text: string): string {
   return (
     text
-      // The space keeps "4½" from becoming "41/2".
-      .replace(VULGAR_FRACTION, (fraction) => ` ${fraction.normalize("NFKD")}`)
+      // The spaces keep "4½" from becoming "41/2", and "½3" from becoming "1/23".
+      .replace(VULGAR_FRACTION, (fraction) => ` ${fraction.normalize("NFKD")} `)
       .replace(/[⁄∕]/g, "/")
       .replace(/[‐‑–—−]/g, "-")
       .replace(/\s+/g, " ")
