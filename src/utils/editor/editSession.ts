@@ -49,7 +49,8 @@ export function previewEdit(
       edit(draft);
     },
   );
-  if (patches.length === 0) return discardPreview(session);
+  // immer also records a patch when an object is replaced by an equal copy.
+  if (JSON.stringify(patches) === JSON.stringify(inversePatches)) return discardPreview(session);
   return {
     ...session,
     preview: { project: updateTimestamp(project), entry: { patches, inversePatches, segmentId } },

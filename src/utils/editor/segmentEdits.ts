@@ -50,8 +50,9 @@ export function insertSegment(session: EditSession, segment: Segment): EditSessi
 }
 
 export function deleteSegment(session: EditSession, segmentId: string): EditSession {
+  // Selecting first keeps this edit out of the undo step that added the segment.
   const editedSession = applyEdit(
-    session,
+    selectSegment(session, segmentId),
     (project) => {
       project.segments = project.segments.filter((segment) => segment.id !== segmentId);
     },
@@ -64,10 +65,9 @@ export function moveSegment(session: EditSession, fromIndex: number, toIndex: nu
   const { segments } = session.committedProject;
   const segment = segments[fromIndex];
   if (!segment || !segments[toIndex] || fromIndex === toIndex) return session;
-  const editedSession = applyEdit(
-    session,
+  return applyEdit(
+    selectSegment(session, segment.id),
     (project) => project.segments.splice(toIndex, 0, ...project.segments.splice(fromIndex, 1)),
     segment.id,
   );
-  return selectSegment(editedSession, segment.id);
 }
