@@ -14,6 +14,8 @@ import { isInRange, type FieldError } from "../units/numberRule";
 /** Below this, a small error in a leg becomes a large error in the arc length factor. */
 const MIN_TEST_ANGLE_DEG = 60;
 const MIN_ANGLE_DIFFERENCE_DEG = 20;
+/** The graduation that a hand bender's test mark is lined up with, whatever angle results. */
+const TEST_GRADUATION_DEG = 90;
 
 export type Die = Pick<Bender, "outerDiameterMm" | "radiusMm" | "markType">;
 
@@ -121,8 +123,11 @@ export function calibrateBender(die: Die, readings: Readings): CalibrationResult
     );
   }
 
-  const markOffsetMm =
-    clampedStraightMm + computeMarkShiftMm({ ...die, markOffsetMm: 0 }, bend) - markMm;
+  const cornerShiftMm = computeMarkShiftMm(
+    { ...die, markOffsetMm: 0 },
+    { ...bend, angleDeg: TEST_GRADUATION_DEG },
+  );
+  const markOffsetMm = clampedStraightMm + cornerShiftMm - markMm;
   if (!isInRange(markOffsetMm, MARK_OFFSET_RULE)) {
     return rejectReading(
       "markMm",

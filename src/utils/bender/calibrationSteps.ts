@@ -54,14 +54,14 @@ export const CALIBRATION_STEPS: readonly CalibrationStep[] = [
   {
     title: "Bend to about 90°",
     instructions:
-      "Line up the mark as you always do. Bend and read the dial, then release the tube and measure its angle from straight.",
+      "Line up the mark as you always do for a 90° bend. Bend and read the dial, then release the tube and measure its angle from straight.",
     view: "angle",
     fieldNames: ["dialAngleDeg", "measuredAngleDeg"],
   },
   {
     title: "Measure both legs",
     instructions:
-      "Measure along each leg, from its end to a straightedge held against the outside of the other leg.",
+      "Measure the outside of each leg, from its end to a straightedge held against the other leg. Past 90°, measure to the outermost point of the bend.",
     view: "legs",
     fieldNames: ["clampedLegMm", "freeLegMm"],
   },
