@@ -12,6 +12,8 @@ export interface BendStep extends BendMark {
   radiusMm: number;
   /** The end of the blank on the clamp's side of the die. The bend runs away from it. */
   leadingEnd: BlankEnd;
+  /** The adjacent bend toward `leadingEnd`, which is always made before this one. */
+  leadingBend: Pick<BendLayout, "bendIndex" | "direction"> | null;
   /** The mark to line up on the bender. Without a correction it equals `startMm`. */
   machineMarkMm: number;
   /** The angle before springback. Without a correction it equals `angleDeg`. */
@@ -27,7 +29,12 @@ function getLeadingEnd({ markOrigin }: Project, centerPosMm: number, blankMm: nu
   return centerPosMm >= blankMm / 2 - LENGTH_TOLERANCE_MM ? "start" : "end";
 }
 
-function createBendStep(project: Project, bend: BendLayout, blankMm: number): BendStep {
+function createBendStep(
+  project: Project,
+  bend: BendLayout,
+  bends: readonly BendLayout[],
+  blankMm: number,
+): BendStep {
   const { bendIndex, direction, angleDeg, radiusMm, startPosMm, endPosMm, arcMm } = bend;
   const centerPosMm = startPosMm + arcMm / 2;
   const leadingEnd = getLeadingEnd(project, centerPosMm, blankMm);
@@ -42,6 +49,7 @@ function createBendStep(project: Project, bend: BendLayout, blankMm: number): Be
     angleDeg,
     radiusMm,
     leadingEnd,
+    leadingBend: bends[bendIndex + (isReversed ? 1 : -1)] ?? null,
     startMm: readTape(isReversed ? endPosMm : startPosMm),
     centerMm: readTape(centerPosMm),
     endMm: readTape(isReversed ? startPosMm : endPosMm),
@@ -52,9 +60,8 @@ function createBendStep(project: Project, bend: BendLayout, blankMm: number): Be
 
 /** The bends in bending order, with the project's mark origin and bender applied. */
 export function computeBendSteps(project: Project, layout: Layout): BendStep[] {
-  const steps = layout.segments
-    .filter((segment) => segment.type === "bend")
-    .map((bend) => createBendStep(project, bend, layout.blankMm));
+  const bends = layout.segments.filter((segment) => segment.type === "bend");
+  const steps = bends.map((bend) => createBendStep(project, bend, bends, layout.blankMm));
   return [
     ...steps.filter((step) => step.leadingEnd === "start"),
     ...steps.filter((step) => step.leadingEnd === "end").reverse(),

@@ -53,17 +53,19 @@ export function getHandlingCue(
   step: BendStep,
   previousStep: BendStep | undefined,
 ): HandlingCue | null {
-  if (!previousStep) {
+  const { leadingBend } = step;
+  if (!previousStep || !leadingBend) {
     return { kind: "feed", text: `Keep the ${step.leadingEnd} of the blank on the clamp side` };
   }
-  const isSameSide = step.direction === previousStep.direction;
+  const isSameSide = step.direction === leadingBend.direction;
   if (step.leadingEnd === previousStep.leadingEnd) {
     return isSameSide ? null : { kind: "roll", text: "Roll the tube over 180° first" };
   }
   // A tube can be turned end for end about two axes, so the cue names the result, not a roll.
+  // Only the adjacent bend is certain to lie on the side that it curves toward.
   const side = isSameSide ? "same side as" : "side opposite";
   return {
     kind: "turn",
-    text: `Turn the tube end for end. Bend to the ${side} ${formatBendLabel(previousStep.bendIndex)}`,
+    text: `Turn the tube end for end. Bend to the ${side} ${formatBendLabel(leadingBend.bendIndex)}`,
   };
 }
