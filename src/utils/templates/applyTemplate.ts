@@ -1,14 +1,14 @@
 import type { SizeLimit, Template, TemplateSize } from "./template";
-import type { MeasurementTarget } from "../drawing/measuredPart";
+import type { MeasurementTarget } from "../drawing/measurementShapes";
 import { computeLayout } from "../geometry/computeLayout";
 import { getHalfDiameterMm, type Layout, type Part } from "../geometry/layout";
 import { LENGTH_TOLERANCE_MM } from "../geometry/tolerance";
 import { EMPTY_PROJECT_DETAILS, type ProjectDetails } from "../project/createProject";
-import { DIAMETER_BELOW_WALL_MESSAGE, LENGTH_RULE } from "../project/limits";
+import { DIAMETER_BELOW_WALL_MESSAGE, LENGTH_RULE, RADIUS_RULE } from "../project/limits";
 import { isWallAllowed } from "../project/schema";
 import { createFailure, createSuccess, type Result } from "../result";
 import { DEFAULT_SETTINGS } from "../settings/schema";
-import { formatLengthWithUnit } from "../units/formatLength";
+import { formatLengthWithUnit, roundLengthUp } from "../units/formatLength";
 import { isInRange, type FieldError } from "../units/numberRule";
 import { convertToMm, type LengthFormat } from "../units/units";
 
@@ -24,6 +24,10 @@ export interface TemplateResult {
   fieldTargets: Record<string, MeasurementTarget>;
 }
 
+function formatMaxLength(format: LengthFormat): string {
+  return formatLengthWithUnit(LENGTH_RULE.max, format, "down");
+}
+
 function describeViolatedLimit(
   { field, minMm = 0, maxMm = Infinity }: SizeLimit<string>,
   size: TemplateSize<string>,
@@ -31,12 +35,36 @@ function describeViolatedLimit(
 ): string | null {
   const valueMm = size[field] ?? 0;
   if (valueMm < minMm - LENGTH_TOLERANCE_MM) {
-    return `at least ${formatLengthWithUnit(minMm, format, "up")}`;
+    return roundLengthUp(minMm, format) > LENGTH_RULE.max
+      ? `this would be over ${formatMaxLength(format)}. Change another value.`
+      : `enter at least ${formatLengthWithUnit(minMm, format, "up")} to fit the bends.`;
   }
   if (valueMm > maxMm + LENGTH_TOLERANCE_MM) {
-    return `at most ${formatLengthWithUnit(maxMm, format, "down")}`;
+    return `enter at most ${formatLengthWithUnit(maxMm, format, "down")} to fit the bends.`;
   }
   return null;
+}
+
+/** Checks the derived lengths and radii, which no field's rule covers. */
+function describeInvalidSegment(
+  { segments }: Part,
+  layout: Layout,
+  format: LengthFormat,
+): string | null {
+  if (
+    segments.some(
+      (segment) => segment.type === "straight" && !isInRange(segment.lengthMm, LENGTH_RULE),
+    )
+  ) {
+    return `Enter a size that needs no straight over ${formatMaxLength(format)}.`;
+  }
+  // A shallow angle multiplies the tolerance with which a value passes its limit.
+  const isPastLimit =
+    layout.hasTooShortStraight ||
+    segments.some(
+      (segment) => segment.type === "bend" && !isInRange(segment.radiusMm, RADIUS_RULE),
+    );
+  return isPastLimit ? "This size is just past what can be bent. Make it slightly taller." : null;
 }
 
 /** Builds the part that `values` describe, or names the limit that makes it impossible. */
@@ -52,31 +80,21 @@ export function applyTemplate(
 
   const size = { ...values, halfDiameter: getHalfDiameterMm(details) };
   for (const limit of template.getLimits(size)) {
-    const bound = describeViolatedLimit(limit, size, format);
+    const violation = describeViolatedLimit(limit, size, format);
     const { field } = limit;
-    if (bound) {
-      return createFailure({
-        field,
-        message: `${template.fields[field]?.label}: enter ${bound} to fit the bends.`,
-      });
+    if (violation) {
+      return createFailure({ field, message: `${template.fields[field]?.label}: ${violation}` });
     }
   }
 
   const part = { ...details, ...template.buildShape(size) };
-  if (
-    part.segments.some(
-      (segment) => segment.type === "straight" && !isInRange(segment.lengthMm, LENGTH_RULE),
-    )
-  ) {
+  const layout = computeLayout(part);
+  const message = describeInvalidSegment(part, layout, format);
+  if (message) {
     const [field = ""] = Object.keys(template.fields);
-    const maxLength = formatLengthWithUnit(LENGTH_RULE.max, format, "down");
-    return createFailure({
-      field,
-      message: `Enter a size that needs no straight over ${maxLength}.`,
-    });
+    return createFailure({ field, message });
   }
 
-  const layout = computeLayout(part);
   return createSuccess({
     part,
     layout,

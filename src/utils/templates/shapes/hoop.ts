@@ -5,9 +5,12 @@ import {
   createWidthDimension,
 } from "../../geometry/dimension";
 import { createBend, createStraight } from "../../project/segmentShapes";
+import { MM_PER_INCH } from "../../units/units";
 import { createAngleField, createLengthField, createRadiusField, type Template } from "../template";
 
 const TOP_SEGMENT_INDEX = 4;
+/** The coarsest display step, so that the top width's limits stay in order when rounded inward. */
+const MIN_TOP_WIDTH_RANGE_MM = MM_PER_INCH / 16;
 
 export const HOOP: Template<"width" | "height" | "topWidth" | "lean" | "radius"> = {
   name: "Hoop",
@@ -26,7 +29,7 @@ export const HOOP: Template<"width" | "height" | "topWidth" | "lean" | "radius">
     const topSetbackMm = (radius + halfDiameter) * tanDeg((90 - lean) / 2);
     const minInsetMm = (sideSetbackMm + topSetbackMm) * sinDeg(lean);
     return [
-      { field: "width", minMm: 2 * (topSetbackMm + minInsetMm) },
+      { field: "width", minMm: 2 * (topSetbackMm + minInsetMm) + MIN_TOP_WIDTH_RANGE_MM },
       { field: "topWidth", minMm: 2 * topSetbackMm, maxMm: width - 2 * minInsetMm },
       { field: "height", minMm: (width - topWidth) / 2 / tanDeg(lean) + sideSetbackMm },
     ];
