@@ -98,9 +98,9 @@ export function createMemoryProjectStore(): MemoryProjectStore {
       const project = findProject(id);
       return project ? createRecord(project) : null;
     },
-    getUpdatedAtMs(id) {
+    getJson(id) {
       const project = findProject(id);
-      return project ? getUpdatedAtMs(project) : null;
+      return project ? JSON.stringify(project) : null;
     },
     put: (project) => writeProjects([...omitProject(project.id), projectSchema.parse(project)]),
     delete: (id) => writeProjects(omitProject(id)),

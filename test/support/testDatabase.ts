@@ -3,6 +3,8 @@ import initSqlJs from "sql.js";
 import { adaptSqlJsDatabase } from "../../dev/sqlJsDatabase";
 import { createDatabase, type Database } from "../../src/api/database/database";
 import type { SqlDatabase } from "../../src/api/database/sqlDatabase";
+import { getReadableValues } from "../../src/api/database/storedRecord";
+import type { LibraryContents } from "../../src/utils/serialization/fileFormats";
 
 export interface TestConnection {
   sql: SqlDatabase;
@@ -72,5 +74,20 @@ export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDataba
     damageRow(table, id) {
       connection.sql.runSync(`UPDATE ${table} SET json = substr(json, 1, 20) WHERE id = ?`, [id]);
     },
+  };
+}
+
+export function writeLibrary(database: Database, contents: Partial<LibraryContents>): void {
+  for (const project of contents.projects ?? []) database.projects.put(project);
+  for (const bender of contents.benders ?? []) database.benders.put(bender);
+  if (contents.settings) database.settings.put(contents.settings);
+}
+
+/** All readable contents: projects in the order written, benders by name, and the settings. */
+export function readLibrary(database: Database) {
+  return {
+    projects: getReadableValues(database.projects.listAll()),
+    benders: getReadableValues(database.benders.list()),
+    settings: database.settings.get(),
   };
 }

@@ -14,8 +14,8 @@ export interface ProjectStore {
   listMaterials(): string[];
   count(): number;
   get(id: string): StoredRecord<Project> | null;
-  /** The stored `updatedAt` in epoch milliseconds, or null when no row has `id`. */
-  getUpdatedAtMs(id: string): number | null;
+  /** The stored text, unparsed and possibly damaged, or null when no row has `id`. */
+  getJson(id: string): string | null;
   /** Throws when `project` is invalid or the write fails. */
   put(project: Project): void;
   delete(id: string): void;
@@ -70,9 +70,8 @@ export function createProjectStore(sql: SqlDatabase): ProjectStore {
     count: () => selectValues<number>("SELECT count(*) AS value FROM projects")[0] ?? 0,
     get: (id) =>
       selectProjects("SELECT id, name, json FROM projects WHERE id = ?", [id])[0] ?? null,
-    getUpdatedAtMs: (id) =>
-      selectValues<number>("SELECT updated_at_ms AS value FROM projects WHERE id = ?", [id])[0] ??
-      null,
+    getJson: (id) =>
+      selectValues<string>("SELECT json AS value FROM projects WHERE id = ?", [id])[0] ?? null,
     put: (project) => writeProject(sql, project),
     delete(id) {
       sql.runSync("DELETE FROM projects WHERE id = ?", [id]);

@@ -5,6 +5,7 @@ import { settingsSchema, type Settings } from "../../utils/settings/schema";
 export interface SettingsStore {
   /** A missing or unreadable setting reads as its default. */
   get(): Settings;
+  /** Writes all of `changes`, or none when it throws. */
   put(changes: Partial<Settings>): void;
 }
 
@@ -18,12 +19,13 @@ export function createSettingsStore(sql: SqlDatabase): SettingsStore {
       return settingsSchema.parse(Object.fromEntries(readableEntries));
     },
     put(changes) {
-      for (const [key, value] of Object.entries(changes)) {
-        sql.runSync("INSERT OR REPLACE INTO settings (key, json) VALUES (?, ?)", [
-          key,
-          JSON.stringify(value),
-        ]);
-      }
+      const entries = Object.entries(changes);
+      if (entries.length === 0) return;
+      // One statement is atomic without a transaction, which `restoreBackup` may have open.
+      sql.runSync(
+        `INSERT OR REPLACE INTO settings (key, json) VALUES ${entries.map(() => "(?, ?)").join(", ")}`,
+        entries.flatMap(([key, value]) => [key, JSON.stringify(value)]),
+      );
     },
   };
 }

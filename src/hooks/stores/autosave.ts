@@ -19,7 +19,7 @@ export function createAutosave(
   openedProject: Project,
   onStatusChange: (status: SaveStatus) => void,
 ): Autosave {
-  let savedProject = openedProject;
+  let savedJson = projects.getJson(openedProject.id);
   let unsavedProject: Project | null = null;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let maxDelayTimer: ReturnType<typeof setTimeout> | undefined;
@@ -31,11 +31,11 @@ export function createAutosave(
   }
 
   function writeProject(project: Project): void {
-    if (projects.getUpdatedAtMs(project.id) !== Date.parse(savedProject.updatedAt)) {
+    if (savedJson === null || projects.getJson(project.id) !== savedJson) {
       throw new Error(`project ${project.id} was deleted or replaced while it was open`);
     }
     projects.put(project);
-    savedProject = project;
+    savedJson = projects.getJson(project.id);
   }
 
   function flush(): boolean {

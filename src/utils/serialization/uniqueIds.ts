@@ -18,13 +18,22 @@ export function assignUniqueIds<Item extends { id: string }>(
   });
 }
 
-/** Makes project ids unique in the library, and segment ids unique in their project. */
+/**
+ * Makes project ids unique in the library, and segment ids unique in their project. A project that
+ * gets a new id gets new segment ids too, like a duplicate.
+ */
 export function assignUniqueProjectIds(
   projects: readonly Project[],
   generateId: IdGenerator,
   isAvailable: (id: string) => boolean = () => true,
 ): Project[] {
   return assignUniqueIds(projects, generateId, (id) => ROUTABLE_ID.test(id) && isAvailable(id)).map(
-    (project) => ({ ...project, segments: assignUniqueIds(project.segments, generateId) }),
+    (project, index) => {
+      const hasOriginalId = project.id === projects[index]?.id;
+      return {
+        ...project,
+        segments: assignUniqueIds(project.segments, generateId, () => hasOriginalId),
+      };
+    },
   );
 }
