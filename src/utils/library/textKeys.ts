@@ -20,6 +20,8 @@ export function foldText(text: string): string {
       // iOS types curly quotes, so 3/8” must find 3/8".
       .replace(/[‘’′]/g, "'")
       .replace(/[“”″]/g, '"')
+      // Without the space, 1½ would decompose to 11/2.
+      .replace(/[¼-¾⅐-⅞]/g, " $&")
       .normalize("NFKD")
       .toLowerCase()
       .replace(/[\u0300-\u036f]/g, "")
