@@ -70,6 +70,10 @@ export function createFileService(): FileService {
     const file = new File(shareDirectory, name);
     file.create({ overwrite: true, intermediates: true });
     await file.write(bytes);
+    // Android ignores the byte count of `FileChannel.write`, which can be short on a full disk.
+    if (file.size !== bytes.length) {
+      throw new Error(`wrote ${file.size} of ${bytes.length} bytes to ${file.uri}`);
+    }
     await shareAsync(file.uri, {
       mimeType,
       UTI: IOS_TYPE_IDENTIFIERS[mimeType],
