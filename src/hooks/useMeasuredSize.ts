@@ -14,7 +14,7 @@ export function useMeasuredSize(): { size: Size | null; onLayout(event: LayoutCh
       },
     }) {
       if (width !== size?.width || height !== size.height) {
-        setSize(width > 0 ? { width, height } : null);
+        setSize(width >= 1 ? { width, height } : null);
       }
     },
   };

@@ -5,16 +5,18 @@ const RETRY_DELAY_MS = 100;
 const MAX_RETRY_COUNT = 40;
 
 type ScrollableList = Pick<FlatList, "scrollToIndex" | "scrollToOffset">;
-type ScrollFailureHandler = (failure: { index: number; averageItemLength: number }) => void;
 
-/**
- * Centers the row at `index` in a list whose rows differ in height. Returns the list's
- * `onScrollToIndexFailed`, which approaches a row that has not been measured yet.
- */
+interface ScrollHandlers {
+  onLayout(): void;
+  /** Approaches a row that has not been measured yet, and tries again. */
+  onScrollToIndexFailed(failure: { index: number; averageItemLength: number }): void;
+}
+
+/** Keeps the row at `index` centered in a list whose rows differ in height. Returns its props. */
 export function useScrollToIndex(
   listRef: RefObject<ScrollableList | null>,
   index: number | null,
-): ScrollFailureHandler {
+): ScrollHandlers {
   const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const retryCountRef = useRef(0);
 
@@ -28,14 +30,17 @@ export function useScrollToIndex(
     return () => clearTimeout(retryTimerRef.current);
   }, [centerRow]);
 
-  return (failure) => {
-    listRef.current?.scrollToOffset({
-      offset: failure.index * failure.averageItemLength,
-      animated: false,
-    });
-    retryCountRef.current += 1;
-    if (retryCountRef.current <= MAX_RETRY_COUNT) {
-      retryTimerRef.current = setTimeout(centerRow, RETRY_DELAY_MS);
-    }
+  return {
+    onLayout: centerRow,
+    onScrollToIndexFailed(failure) {
+      listRef.current?.scrollToOffset({
+        offset: failure.index * failure.averageItemLength,
+        animated: false,
+      });
+      retryCountRef.current += 1;
+      if (retryCountRef.current <= MAX_RETRY_COUNT) {
+        retryTimerRef.current = setTimeout(centerRow, RETRY_DELAY_MS);
+      }
+    },
   };
 }

@@ -8,9 +8,12 @@ interface WindowClass {
   isWide: boolean;
   /** Too low for a drawing above a keypad at full spacing. */
   isShort: boolean;
+  isLandscapePhone: boolean;
 }
 
 export function useWindowClass(): WindowClass {
   const { width, height } = useWindowDimensions();
-  return { isWide: width >= MIN_WIDE_WIDTH, isShort: height < MIN_TALL_HEIGHT };
+  const isWide = width >= MIN_WIDE_WIDTH;
+  const isShort = height < MIN_TALL_HEIGHT;
+  return { isWide, isShort, isLandscapePhone: isWide && isShort };
 }

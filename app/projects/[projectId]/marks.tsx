@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { SaveFailureBanner } from "../../../src/components/editor/SaveFailureBanner";
+import { MarksLayout } from "../../../src/components/marks/MarksLayout";
 import { MarksTable } from "../../../src/components/marks/MarksTable";
 import { TapeStrip } from "../../../src/components/marks/TapeStrip";
 import { TooShortState } from "../../../src/components/marks/TooShortState";
@@ -18,8 +19,9 @@ export default function MarksScreen(): ReactNode {
   const plan = useBendPlan();
   const [highlightedBendIndex, setHighlightedBendIndex] = useState<number | null>(null);
   useAwakeWhileFocused();
-  return (
-    <ScreenFrame>
+
+  const header = (
+    <>
       <ScreenHeader title="Marks" subtitle={name}>
         <IconAction
           icon="export-variant"
@@ -31,25 +33,30 @@ export default function MarksScreen(): ReactNode {
         <TapeStrip plan={plan} highlightedBendIndex={highlightedBendIndex} />
       )}
       <SaveFailureBanner />
-      {plan ? (
-        <MarksTable
-          plan={plan}
-          highlightedBendIndex={highlightedBendIndex}
-          onHighlightBend={setHighlightedBendIndex}
-        />
-      ) : (
-        <TooShortState />
-      )}
-      {plan && plan.steps.length > 0 && (
-        <ActionBar>
-          <ActionButton
-            fillsRow
-            label="Bend step by step"
-            icon="play"
-            onPress={() => router.navigate(`/projects/${id}/steps`)}
-          />
-        </ActionBar>
-      )}
+    </>
+  );
+  const table = plan ? (
+    <MarksTable
+      plan={plan}
+      highlightedBendIndex={highlightedBendIndex}
+      onHighlightBend={setHighlightedBendIndex}
+    />
+  ) : (
+    <TooShortState />
+  );
+  const actionBar = plan && plan.steps.length > 0 && (
+    <ActionBar>
+      <ActionButton
+        fillsRow
+        label="Bend step by step"
+        icon="play"
+        onPress={() => router.navigate(`/projects/${id}/steps`)}
+      />
+    </ActionBar>
+  );
+  return (
+    <ScreenFrame>
+      <MarksLayout header={header} table={table} actionBar={actionBar} />
     </ScreenFrame>
   );
 }

@@ -10,6 +10,7 @@ import type { Segment } from "../../utils/project/schema";
 import { FieldRow } from "../form/FieldRow";
 import { Keypad } from "../form/Keypad";
 import { SPACING, TOUCH_TARGET } from "../theme/tokens";
+import { useFontScale } from "../theme/typography";
 import { ActionButton } from "../ui/ActionButton";
 import { AppText } from "../ui/AppText";
 import { IconAction } from "../ui/IconAction";
@@ -47,6 +48,7 @@ export function SegmentForm({
   const { duplicateSegment, deleteSegment } = useEditorActions();
   const addSegment = useAddSegment();
   const { isShort } = useWindowClass();
+  const hasLargeText = useFontScale() > 1;
   const next = NEXT_SEGMENTS[segment.type];
   return (
     <>
@@ -59,7 +61,7 @@ export function SegmentForm({
           <SegmentNumber index={index} isSelected />
           <AppText
             role="heading"
-            variant="heading"
+            variant={hasLargeText ? "bodyStrong" : "heading"}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={styles.title}

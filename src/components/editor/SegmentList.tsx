@@ -19,7 +19,7 @@ export const SegmentList = memo(function SegmentList(): ReactNode {
   const { moveSegment } = useEditorActions();
   const segmentIds = useEditor(useShallow((state) => state.project.segments.map(({ id }) => id)));
   const listRef = useRef<FlatList<string>>(null);
-  const handleScrollFailure = useScrollToIndex(listRef, useSelectedIndex());
+  const scrollHandlers = useScrollToIndex(listRef, useSelectedIndex());
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
 
   const renderRow = useCallback(
@@ -56,7 +56,7 @@ export const SegmentList = memo(function SegmentList(): ReactNode {
         keyExtractor={String}
         renderItem={renderRow}
         onDragEnd={handleDragEnd}
-        onScrollToIndexFailed={handleScrollFailure}
+        {...scrollHandlers}
         windowSize={5}
         containerStyle={styles.list}
         style={styles.list}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { SaveIndicator } from "./SaveIndicator";
 import { useLengthFormat } from "../../hooks/useAppStores";
@@ -8,7 +8,7 @@ import { describeAllowances } from "../../utils/project/describeProject";
 import { formatLength } from "../../utils/units/formatLength";
 import { createStyleHook } from "../theme/theme";
 import { SPACING } from "../theme/tokens";
-import { createNumberStyle } from "../theme/typography";
+import { createNumberStyle, useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 import { BlankLength } from "../ui/BlankLength";
 
@@ -21,22 +21,23 @@ export function TotalsBar(): ReactNode {
   const layout = useEditor((state) => state.layout);
   const allowances = useEditor((state) => describeAllowances(state.project, format));
   const developed = layout.hasTooShortStraight ? "–" : formatLength(layout.developedMm, format);
-  const isCrowded =
-    (developed.length + allowances.length) * useWindowDimensions().fontScale > MAX_FULL_SIZE_LENGTH;
+  const isCrowded = (developed.length + allowances.length) * useFontScale() > MAX_FULL_SIZE_LENGTH;
   const numberStyle = createNumberStyle(isCrowded ? 15 : 18);
   return (
     <View style={styles.bar}>
-      <View accessible style={styles.total}>
-        <AppText variant="caption" color="onSurfaceVariant">
-          Developed
-        </AppText>
-        <AppText style={numberStyle}>{developed}</AppText>
-      </View>
-      <View accessible style={[styles.total, styles.allowances]}>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-          Allowances
-        </AppText>
-        <AppText style={numberStyle}>{allowances}</AppText>
+      <View style={styles.subtotals}>
+        <View accessible style={styles.total}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            Developed
+          </AppText>
+          <AppText style={numberStyle}>{developed}</AppText>
+        </View>
+        <View accessible style={styles.total}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            Allowances
+          </AppText>
+          <AppText style={numberStyle}>{allowances}</AppText>
+        </View>
       </View>
       <View style={styles.blank}>
         <View style={styles.blankLabel}>
@@ -54,14 +55,14 @@ export function TotalsBar(): ReactNode {
 const useStyles = createStyleHook((colors) => ({
   bar: {
     flexDirection: "row",
-    gap: SPACING.lg,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: 6,
     paddingBottom: SPACING.xs,
     backgroundColor: colors.surface,
   },
   total: { gap: 6 },
-  allowances: { flex: 1 },
+  subtotals: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg },
   blank: { minWidth: 104 },
   blankLabel: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.sm },
 }));

@@ -7,6 +7,7 @@ import { useServices } from "../../hooks/useServices";
 import { computeLayout } from "../../utils/geometry/computeLayout";
 import type { Project } from "../../utils/project/schema";
 import { Card } from "../ui/Card";
+import { InlineMessage } from "../ui/InlineMessage";
 import { ListRow } from "../ui/ListRow";
 import { RouteSheet } from "../ui/RouteSheet";
 
@@ -25,11 +26,7 @@ export function ExportSheet({ project, prefersProjectFile }: Props): ReactNode {
       <Card>
         <ListRow
           title="PDF fabrication map"
-          detail={
-            hasTooShortStraight
-              ? "Fix the straight that is too short first"
-              : "Drawing, marks and totals for the shop"
-          }
+          detail="Drawing, marks and totals for the shop"
           icon="file-document-outline"
           accessory="radio"
           isChecked={isPdf}
@@ -45,6 +42,9 @@ export function ExportSheet({ project, prefersProjectFile }: Props): ReactNode {
           onPress={() => setIsPdf(false)}
         />
       </Card>
+      {hasTooShortStraight && (
+        <InlineMessage tone="warning" text="Fix the straight that is too short to get a PDF." />
+      )}
       <ExportButtons
         createExport={() =>
           isPdf ? createPdfExport(project, format, print) : createProjectExport(project)

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RevealFieldContext } from "./RevealFieldContext";
 import { useColors } from "../theme/theme";
 import { RADII, SPACING } from "../theme/tokens";
+import { TYPOGRAPHY, useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 
 /** The input fills the whole frame, under the label, so that a tap anywhere focuses it. */
@@ -19,11 +20,12 @@ interface Props {
   label: string;
   isActive: boolean;
   hasError: boolean;
+  isNarrow?: boolean;
   children: ReactNode;
 }
 
 /** The border and the label of a text or number field. */
-export function FieldFrame({ label, isActive, hasError, children }: Props): ReactNode {
+export function FieldFrame({ label, isActive, hasError, isNarrow, children }: Props): ReactNode {
   const colors = useColors();
   const frameRef = useRef<View>(null);
   const revealField = use(RevealFieldContext);
@@ -31,6 +33,13 @@ export function FieldFrame({ label, isActive, hasError, children }: Props): Reac
     if (isActive && frameRef.current) revealField?.(frameRef.current);
   }, [isActive, revealField]);
 
+  // The label keeps its line above the input at a larger text size, and in a narrow field its size.
+  const fontScale = useFontScale();
+  const { fontSize, lineHeight } = TYPOGRAPHY.caption;
+  const labelStyle = {
+    top: INPUT_STYLE.paddingTop - 2 - lineHeight * fontScale,
+    fontSize: isNarrow ? fontSize / fontScale : fontSize,
+  };
   const isEmphasized = isActive || hasError;
   const emphasisColor = hasError ? "error" : "primary";
   const borderStyle = isEmphasized
@@ -45,7 +54,7 @@ export function FieldFrame({ label, isActive, hasError, children }: Props): Reac
         color={isEmphasized ? emphasisColor : "onSurfaceVariant"}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.label}
+        style={[styles.label, labelStyle]}
       >
         {label}
       </AppText>
@@ -56,5 +65,5 @@ export function FieldFrame({ label, isActive, hasError, children }: Props): Reac
 
 const styles = StyleSheet.create({
   border: { borderRadius: RADII.field },
-  label: { position: "absolute", top: 7, left: SPACING.md, right: 2 },
+  label: { position: "absolute", left: SPACING.md, right: 2 },
 });

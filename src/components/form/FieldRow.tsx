@@ -5,13 +5,16 @@ import { NumberField } from "./NumberField";
 import type { NumberFieldController } from "../../hooks/numberField";
 import { SPACING } from "../theme/tokens";
 
-/** Number fields side by side, of equal width. */
+const MIN_WEIGHT = 13;
+
+/** Number fields side by side. Three are narrow, so they share the width by label length. */
 export function FieldRow({ fields }: { fields: readonly NumberFieldController[] }): ReactNode {
+  const isNarrow = fields.length > 2;
   return (
     <View style={styles.row}>
       {fields.map((field, index) => (
-        <View key={index} style={styles.cell}>
-          <NumberField field={field} />
+        <View key={index} style={{ flex: isNarrow ? Math.max(field.label.length, MIN_WEIGHT) : 1 }}>
+          <NumberField field={field} isNarrow={isNarrow} />
         </View>
       ))}
     </View>
@@ -20,5 +23,4 @@ export function FieldRow({ fields }: { fields: readonly NumberFieldController[] 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
-  cell: { flex: 1 },
 });

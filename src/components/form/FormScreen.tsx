@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 
 import { FormScrollView } from "./FormScrollView";
 import { Keypad } from "./Keypad";
 import { useBackButton } from "../../hooks/useBackButton";
 import type { NumberForm } from "../../hooks/useNumberForm";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { ActionBar } from "../ui/ActionBar";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { Sheet } from "../ui/Sheet";
@@ -24,17 +25,26 @@ export function FormScreen({
   children,
 }: Props): ReactNode {
   const closeKeypad = (): void => activateField(null);
+
+  const isKeypadBeside = useWindowClass().isLandscapePhone && keypad !== null;
   useBackButton(closeKeypad, keypad !== null);
   return (
     <ScreenFrame background="surface">
       {/* Android draws edge to edge, so the keyboard resizes the window on neither platform. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        {header}
-        <FormScrollView>{children}</FormScrollView>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.filling, isKeypadBeside && styles.row]}
+      >
+        <View style={styles.filling}>
+          {header}
+          <FormScrollView>{children}</FormScrollView>
+        </View>
         {keypad ? (
-          <Sheet onClose={closeKeypad}>
-            <Keypad {...keypad} />
-          </Sheet>
+          <View style={isKeypadBeside && styles.sidePane}>
+            <Sheet onClose={closeKeypad}>
+              <Keypad {...keypad} />
+            </Sheet>
+          </View>
         ) : (
           <ActionBar>{actions}</ActionBar>
         )}
@@ -43,4 +53,8 @@ export function FormScreen({
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  row: { flexDirection: "row" },
+  sidePane: { width: "46%", justifyContent: "flex-end" },
+});

@@ -7,7 +7,7 @@ import { SPACING } from "../theme/tokens";
 import { ScrollColumn } from "../ui/ScrollColumn";
 
 /** Room under a field for its error or help text. */
-const MESSAGE_HEIGHT = 60;
+const MESSAGE_HEIGHT = 84;
 
 /** Keeps the active field visible when a keyboard or the keypad shrinks the form. */
 export function FormScrollView({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { getKeyRows, type KeyAction, type KeyDefinition } from "./keypadLayouts";
+import { getKeyGrid, type KeyAction, type KeyDefinition } from "./keypadLayouts";
 import type { KeypadController } from "../../hooks/useNumberForm";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useWindowClass } from "../../hooks/useWindowClass";
@@ -49,7 +49,9 @@ const Key = memo(function Key({ definition, onAction }: KeyProps): ReactNode {
 /** The app's own number pad: system pads have no slash and would cover the drawing. */
 export function Keypad({ field, isLastField, goToNext, finish }: KeypadController): ReactNode {
   const styles = useStyles();
-  const height = useWindowClass().isShort ? TOUCH_TARGET : ROW_HEIGHT;
+  const { isShort, isLandscapePhone } = useWindowClass();
+  const { rows, sideKey } = getKeyGrid(field.keypadLayout, isLastField, isLandscapePhone ? 3 : 4);
+  const height = isShort ? TOUCH_TARGET : ROW_HEIGHT;
   const runAction = useStableCallback((action: KeyAction) => {
     if (action === "next") goToNext();
     else if (action === "done") finish();
@@ -58,19 +60,23 @@ export function Keypad({ field, isLastField, goToNext, finish }: KeypadControlle
 
   return (
     <View role="group" aria-label="Keypad" style={styles.keypad}>
-      {getKeyRows(field.keypadLayout, isLastField).map((definitions, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, { height }]}>
-          {definitions.map((definition) => (
-            <Key key={definition.label} definition={definition} onAction={runAction} />
-          ))}
-        </View>
-      ))}
+      <View style={styles.rows}>
+        {rows.map((definitions, rowIndex) => (
+          <View key={rowIndex} style={[styles.row, { height }]}>
+            {definitions.map((definition) => (
+              <Key key={definition.label} definition={definition} onAction={runAction} />
+            ))}
+          </View>
+        ))}
+      </View>
+      {sideKey && <Key definition={sideKey} onAction={runAction} />}{" "}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  keypad: { marginHorizontal: -KEY_PADDING },
+  keypad: { flexDirection: "row", marginHorizontal: -KEY_PADDING },
+  rows: { flex: 4 },
   row: { flexDirection: "row" },
   touchArea: { flex: 1, padding: KEY_PADDING },
   key: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.field },

@@ -3,17 +3,30 @@ import { Keyboard, Platform, StyleSheet, TextInput, View } from "react-native";
 
 import { FieldFrame, INPUT_STYLE } from "./FieldFrame";
 import type { NumberFieldController } from "../../hooks/numberField";
+import { clamp } from "../../utils/clamp";
 import { useColors } from "../theme/theme";
-import { createNumberStyle, MAX_FONT_SCALE } from "../theme/typography";
+import { createNumberStyle, MAX_FONT_SCALE, useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 
+const NO_BREAK_SPACE = "\u00a0";
 const FONT = createNumberStyle(22);
+/** Font size times character count that fits a narrow field beside its unit. */
+const NARROW_TEXT_CAPACITY = 112;
+const MIN_FONT_SIZE = 13;
+
+interface Props {
+  field: NumberFieldController;
+  isNarrow: boolean;
+}
 
 /** A real input, for paste, hardware keyboards and screen readers, that opens no soft keyboard. */
-export function NumberField({ field }: { field: NumberFieldController }): ReactNode {
+export function NumberField({ field, isNarrow }: Props): ReactNode {
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
   const { label, unit, text, isSelected, isActive, error } = field;
+  const narrowFontSize =
+    clamp(NARROW_TEXT_CAPACITY / text.length, MIN_FONT_SIZE, FONT.fontSize) / useFontScale();
+  const fontSize = isNarrow ? narrowFontSize : FONT.fontSize;
 
   useEffect(() => {
     if (!isActive) return;
@@ -25,11 +38,11 @@ export function NumberField({ field }: { field: NumberFieldController }): ReactN
   }, [isActive]);
 
   return (
-    <FieldFrame label={label} isActive={isActive} hasError={error !== null}>
+    <FieldFrame label={label} isActive={isActive} hasError={error !== null} isNarrow={isNarrow}>
       {/* An invisible copy of the text gives the field its height and puts the unit after it. */}
       <View aria-hidden style={styles.unitRow}>
-        <AppText numberOfLines={1} style={styles.textCopy}>
-          {text || " "}
+        <AppText numberOfLines={1} style={[styles.textCopy, { fontSize }]}>
+          {text || NO_BREAK_SPACE}
         </AppText>
         <AppText variant={unit === "°" ? "input" : "secondary"} color="onSurfaceVariant">
           {unit}
@@ -53,7 +66,7 @@ export function NumberField({ field }: { field: NumberFieldController }): ReactN
         cursorColor={colors.primary}
         // iOS derives the caret and a translucent highlight from this; Android paints it opaque.
         selectionColor={Platform.OS === "ios" ? colors.primary : colors.primaryContainer}
-        style={[StyleSheet.absoluteFill, styles.input, { color: colors.onSurface }]}
+        style={[StyleSheet.absoluteFill, styles.input, { fontSize, color: colors.onSurface }]}
       />
     </FieldFrame>
   );
@@ -71,7 +84,6 @@ const styles = StyleSheet.create({
   input: {
     ...INPUT_STYLE,
     fontFamily: FONT.fontFamily,
-    fontSize: FONT.fontSize,
     fontVariant: FONT.fontVariant,
     width: "100%",
     paddingRight: 2,

@@ -41,7 +41,12 @@ export function TextField({
           cursorColor={colors.primary}
           onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, multiline && styles.multiline, { color: colors.onSurface }]}
+          style={[
+            styles.input,
+            multiline && styles.multiline,
+            value === "" && styles.placeholder,
+            { color: colors.onSurface },
+          ]}
           {...inputProps}
         />
       </FieldFrame>
@@ -58,6 +63,7 @@ const { fontFamily, fontSize } = TYPOGRAPHY.input;
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   input: { ...INPUT_STYLE, fontFamily, fontSize, minHeight: 58 },
+  placeholder: { fontFamily: TYPOGRAPHY.body.fontFamily },
   // Scrolled text would run through the label if the input reached under it.
   multiline: {
     marginTop: INPUT_STYLE.paddingTop,

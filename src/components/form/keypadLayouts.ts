@@ -42,19 +42,35 @@ const NEXT: KeyDefinition = { label: "Next", tone: "function", action: "next" };
 const PRIMARY_NEXT: KeyDefinition = { ...NEXT, tone: "primary" };
 const DONE: KeyDefinition = { label: "Done", tone: "primary", action: "done" };
 
-export function getKeyRows(layout: KeypadLayout, isLastField: boolean): KeyDefinition[][] {
-  if (layout === "inch") {
-    return [
-      [...TOP_DIGITS, BACKSPACE],
-      [...MIDDLE_DIGITS, SPACE],
-      [...BOTTOM_DIGITS, SLASH],
-      [POINT, ZERO, FEET, isLastField ? DONE : PRIMARY_NEXT],
-    ];
+interface KeyGrid {
+  rows: KeyDefinition[][];
+  /** A key beside the rows, as tall as all of them. */
+  sideKey?: KeyDefinition;
+}
+
+/** Four rows or, for a window too low for them, three wider ones. */
+export function getKeyGrid(layout: KeypadLayout, isLastField: boolean, rowCount: 3 | 4): KeyGrid {
+  const isInch = layout === "inch";
+  const upperKey = isInch ? SPACE : CLEAR;
+  const lowerKey = isInch ? SLASH : NEXT;
+  const extraKey = { decimal: DOUBLE_ZERO, signed: MINUS, inch: FEET }[layout];
+  const actionKey = isInch && !isLastField ? PRIMARY_NEXT : DONE;
+  if (rowCount === 3) {
+    return {
+      rows: [
+        [...TOP_DIGITS, extraKey, BACKSPACE],
+        [...MIDDLE_DIGITS, POINT, upperKey],
+        [...BOTTOM_DIGITS, ZERO, lowerKey],
+      ],
+      sideKey: actionKey,
+    };
   }
-  return [
-    [...TOP_DIGITS, BACKSPACE],
-    [...MIDDLE_DIGITS, CLEAR],
-    [...BOTTOM_DIGITS, NEXT],
-    [POINT, ZERO, layout === "signed" ? MINUS : DOUBLE_ZERO, DONE],
-  ];
+  return {
+    rows: [
+      [...TOP_DIGITS, BACKSPACE],
+      [...MIDDLE_DIGITS, upperKey],
+      [...BOTTOM_DIGITS, lowerKey],
+      [POINT, ZERO, extraKey, actionKey],
+    ],
+  };
 }

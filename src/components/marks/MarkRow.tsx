@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
+import type { TableMetrics } from "./tableMetrics";
 import { useTableStyles } from "./tableStyles";
 import { formatBendLabel } from "../../utils/marks/bendSteps";
 import type { MarkRowText } from "../../utils/marks/marksTable";
@@ -13,8 +14,7 @@ import { Touchable } from "../ui/Touchable";
 
 interface Props {
   row: MarkRowText;
-  /** Puts the numbers on a line of their own, under the bend. */
-  isStacked: boolean;
+  metrics: TableMetrics;
   isHighlighted: boolean;
   onPress(bendIndex: number): void;
 }
@@ -29,7 +29,7 @@ function getSpokenLabel({ step, cells, detail, hasWarning }: MarkRowText): strin
 
 export const MarkRow = memo(function MarkRow({
   row,
-  isStacked,
+  metrics: { bendCellWidth, numberFontSize },
   isHighlighted,
   onPress,
 }: Props): ReactNode {
@@ -42,28 +42,36 @@ export const MarkRow = memo(function MarkRow({
       onPress={() => onPress(step.bendIndex)}
       style={[styles.row, styles.markRow, isHighlighted && styles.highlightedRow]}
     >
-      <View style={[styles.bendCell, isStacked && styles.fullWidth]}>
+      <View style={[styles.bendCell, { width: bendCellWidth }]}>
         <AppText variant="bodyStrong">{formatBendLabel(step.bendIndex)}</AppText>
         <DirectionBadge direction={step.direction} />
         <AppText variant="bodyStrong">{formatAngle(step.angleDeg)}</AppText>
         {hasWarning && <AppIcon name="alert-outline" size={18} color="warning" />}
       </View>
-      {cells.map(({ heading, value, side }, index) => (
-        <View key={heading} style={styles.numberCell}>
-          <AppText
-            variant={index === 0 || detail !== null ? "number" : "numberLight"}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {value}
-          </AppText>
-          {side !== null && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {side}
+      <View
+        style={[
+          styles.numberCells,
+          bendCellWidth === "100%" ? styles.fullWidth : styles.remainingWidth,
+        ]}
+      >
+        {cells.map(({ heading, value, side }, index) => (
+          <View key={heading} style={styles.numberCell}>
+            <AppText
+              variant={index === 0 || detail !== null ? "number" : "numberLight"}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={{ fontSize: numberFontSize }}
+            >
+              {value}
             </AppText>
-          )}
-        </View>
-      ))}
+            {side !== null && (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {side}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
       {detail !== null && (
         <AppText variant="caption" color="onSurfaceVariant" style={styles.fullWidth}>
           {detail}

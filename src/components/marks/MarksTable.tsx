@@ -4,19 +4,15 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { MarkRow } from "./MarkRow";
 import { MarksFooter } from "./MarksFooter";
 import { MarksSetup } from "./MarksSetup";
-import { BEND_CELL_WIDTH, ROW_PADDING, useTableStyles } from "./tableStyles";
+import { computeTableMetrics, type TableMetrics } from "./tableMetrics";
+import { ROW_PADDING, useTableStyles } from "./tableStyles";
 import { useLengthFormat } from "../../hooks/useAppStores";
+import { useMeasuredSize } from "../../hooks/useMeasuredSize";
 import type { BendPlan } from "../../utils/marks/bendPlan";
 import { describeMarkRows, type MarkRowText } from "../../utils/marks/marksTable";
-import { formatAngle } from "../../utils/units/formatAngle";
 import { READABLE_COLUMN, SPACING } from "../theme/tokens";
+import { useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
-
-/** Widths at the default text size, in dp. */
-const CHARACTER_WIDTH = 9.6;
-const SIDE_LABEL_WIDTH = 66;
-const CELL_GAP = 3;
-const MAX_INLINE_ANGLE_LENGTH = 5;
 
 interface Props {
   plan: BendPlan;
@@ -24,25 +20,12 @@ interface Props {
   onHighlightBend(bendIndex: number): void;
 }
 
-/** Whether the bend and its numbers fit side by side in `rowWidth`. */
-function fitsOnOneLine({ step, cells }: MarkRowText, rowWidth: number): boolean {
-  const cellWidth = (rowWidth - BEND_CELL_WIDTH) / cells.length - CELL_GAP;
-  return (
-    formatAngle(step.angleDeg).length <= MAX_INLINE_ANGLE_LENGTH &&
-    cells.every(
-      ({ value, side }) =>
-        value.length * CHARACTER_WIDTH <= cellWidth &&
-        (side === null || SIDE_LABEL_WIDTH <= cellWidth),
-    )
-  );
-}
-
 function ColumnHeadings({
   firstRow,
-  isStacked,
+  metrics: { bendCellWidth },
 }: {
   firstRow: MarkRowText | undefined;
-  isStacked: boolean;
+  metrics: TableMetrics;
 }): ReactNode {
   const tableStyles = useTableStyles();
   if (!firstRow) {
@@ -57,8 +40,8 @@ function ColumnHeadings({
   }
   return (
     <View aria-hidden style={[tableStyles.row, tableStyles.firstRow]}>
-      {!isStacked && (
-        <AppText variant="captionStrong" color="onSurfaceVariant" style={tableStyles.bendCell}>
+      {bendCellWidth !== "100%" && (
+        <AppText variant="captionStrong" color="onSurfaceVariant" style={{ width: bendCellWidth }}>
           Bend
         </AppText>
       )}
@@ -76,11 +59,18 @@ function ColumnHeadings({
 export function MarksTable({ plan, highlightedBendIndex, onHighlightBend }: Props): ReactNode {
   const format = useLengthFormat();
   const rows = useMemo(() => describeMarkRows(plan, format), [plan, format]);
-  const { width, fontScale } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const { size, onLayout } = useMeasuredSize();
+  const { width } = size ?? windowSize;
   const rowWidth = Math.min(width, READABLE_COLUMN.maxWidth) - 2 * (SPACING.lg + ROW_PADDING);
-  const isStacked = fontScale > 1 || !rows.every((row) => fitsOnOneLine(row, rowWidth));
+  const fontScale = useFontScale();
+  const metrics = useMemo(
+    () => computeTableMetrics(rows, rowWidth, fontScale),
+    [rows, rowWidth, fontScale],
+  );
   return (
     <FlatList
+      onLayout={onLayout}
       data={rows}
       keyExtractor={({ step }) => String(step.bendIndex)}
       windowSize={7}
@@ -88,7 +78,7 @@ export function MarksTable({ plan, highlightedBendIndex, onHighlightBend }: Prop
       renderItem={({ item }) => (
         <MarkRow
           row={item}
-          isStacked={isStacked}
+          metrics={metrics}
           isHighlighted={item.step.bendIndex === highlightedBendIndex}
           onPress={onHighlightBend}
         />
@@ -96,7 +86,7 @@ export function MarksTable({ plan, highlightedBendIndex, onHighlightBend }: Prop
       ListHeaderComponent={
         <>
           <MarksSetup plan={plan} />
-          <ColumnHeadings firstRow={rows[0]} isStacked={isStacked} />
+          <ColumnHeadings firstRow={rows[0]} metrics={metrics} />
         </>
       }
       ListFooterComponent={<MarksFooter plan={plan} />}
@@ -105,5 +95,10 @@ export function MarksTable({ plan, highlightedBendIndex, onHighlightBend }: Prop
 }
 
 const styles = StyleSheet.create({
-  content: { ...READABLE_COLUMN, padding: SPACING.lg, paddingTop: SPACING.md },
+  content: {
+    ...READABLE_COLUMN,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
 });

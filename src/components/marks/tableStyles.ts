@@ -1,7 +1,6 @@
 import { createStyleHook } from "../theme/theme";
 import { RADII, SPACING } from "../theme/tokens";
 
-export const BEND_CELL_WIDTH = 116;
 export const ROW_PADDING = SPACING.md;
 
 /** The marks table is a virtualized list, so each row draws its own part of the card. */
@@ -32,7 +31,9 @@ export const useTableStyles = createStyleHook((colors) => ({
   },
   markRow: { minHeight: 60 },
   highlightedRow: { backgroundColor: colors.selectionContainer },
-  bendCell: { flexDirection: "row", alignItems: "center", gap: 6, width: BEND_CELL_WIDTH },
+  bendCell: { flexDirection: "row", alignItems: "center", gap: 6 },
   fullWidth: { width: "100%" },
+  numberCells: { flexDirection: "row" },
+  remainingWidth: { flex: 1 },
   numberCell: { flex: 1, alignItems: "flex-end" },
 }));

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
 import { useLengthFormat } from "../../hooks/useAppStores";
-import { buildMeasuredPart, type Measurement } from "../../utils/drawing/measuredPart";
+import { buildMeasuredPart } from "../../utils/drawing/measuredPart";
+import type { Measurement } from "../../utils/drawing/measurementShapes";
 import type { TemplateResult } from "../../utils/templates/applyTemplate";
 import type { Template } from "../../utils/templates/template";
 import { formatNumberWithUnit } from "../../utils/units/numberInput";

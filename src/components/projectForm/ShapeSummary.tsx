@@ -35,6 +35,7 @@ export function ShapeSummary({
       {result && (
         <View accessible style={styles.row}>
           <AppText
+            variant="secondary"
             color="onSurfaceVariant"
             style={styles.label}
           >{`${describeBends(result, format)} · blank length`}</AppText>

@@ -53,8 +53,8 @@ export const ProjectCard = memo(function ProjectCard({ record, onOpenMenu }: Pro
           height={88}
         />
         <View style={styles.texts}>
-          <View style={styles.heading}>
-            <AppText variant="subheading" numberOfLines={2}>
+          <View>
+            <AppText variant="subheading" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
             <AppText variant="secondary" color={project ? "onSurfaceVariant" : "error"}>
@@ -93,7 +93,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1, justifyContent: "space-between", gap: SPACING.xs, paddingVertical: SPACING.xs },
-  heading: { marginRight: 28 },
+  name: { marginRight: 28 },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -31,34 +31,38 @@ export const ProjectList = memo(function ProjectList({
 
   return (
     <>
-      {records.length === 0 ? (
-        <EmptyState
-          icon="magnify"
-          title="No matches"
-          text="No project fits this search and these filters."
-        >
-          <ActionButton label="Clear filters" tone="tonal" onPress={onClearFilters} />
-        </EmptyState>
-      ) : (
-        <FlatList
-          ref={listRef}
-          aria-label="Project list"
-          data={records}
-          renderItem={({ item }) => <ProjectCard record={item} onOpenMenu={setMenuRecord} />}
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={1}
-          initialNumToRender={7}
-          windowSize={7}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        />
-      )}
+      <FlatList
+        ref={listRef}
+        aria-label="Project list"
+        data={records}
+        renderItem={({ item }) => <ProjectCard record={item} onOpenMenu={setMenuRecord} />}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        initialNumToRender={7}
+        windowSize={7}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="No matches"
+            text="No project fits this search and these filters."
+          >
+            <ActionButton label="Clear filters" tone="tonal" onPress={onClearFilters} />
+          </EmptyState>
+        }
+      />
       {menuRecord && <ProjectActions record={menuRecord} onClose={() => setMenuRecord(null)} />}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { ...READABLE_COLUMN, paddingHorizontal: SPACING.lg, paddingBottom: BOTTOM_PADDING },
+  content: {
+    ...READABLE_COLUMN,
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: BOTTOM_PADDING,
+  },
 });

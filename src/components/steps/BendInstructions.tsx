@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { ReadingCard } from "./ReadingCard";
 import { useLengthFormat } from "../../hooks/useAppStores";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import type { BendPlan } from "../../utils/marks/bendPlan";
 import type { BendStep } from "../../utils/marks/bendSteps";
 import { getWarningsOfBend } from "../../utils/marks/bendWarnings";
@@ -30,6 +31,7 @@ interface Props {
 
 export function BendInstructions({ plan: { project, warnings }, bend, cue }: Props): ReactNode {
   const styles = useStyles();
+  const { isShort } = useWindowClass();
   const format = useLengthFormat();
   const { distance, side } = formatTapeReading(bend.machineMarkMm, project.markOrigin, format);
   return (
@@ -37,15 +39,14 @@ export function BendInstructions({ plan: { project, warnings }, bend, cue }: Pro
       {cue && (
         <View style={styles.cue}>
           <AppIcon name={CUE_ICONS[cue.kind]} color="warning" />
-          <AppText variant="bodyStrong" color="warning" style={styles.cueText}>
+          <AppText
+            variant={isShort ? "secondaryStrong" : "bodyStrong"}
+            color="warning"
+            style={styles.cueText}
+          >
             {cue.text}
           </AppText>
         </View>
-      )}
-      {describeWarnings(getWarningsOfBend(warnings, bend.bendIndex), project, format).map(
-        ({ text }) => (
-          <Notice key={text} tone="warning" text={text} />
-        ),
       )}
       <ReadingCard
         label={describeAlignment(project, bend)}
@@ -56,11 +57,16 @@ export function BendInstructions({ plan: { project, warnings }, bend, cue }: Pro
       <ReadingCard
         label="Bend to"
         value={formatAngle(bend.bendToDeg)}
-        fontSize={52}
+        emphasis="secondary"
         note={
           bend.bendToDeg === bend.angleDeg ? null : `springs back to ${formatAngle(bend.angleDeg)}`
         }
       />
+      {describeWarnings(getWarningsOfBend(warnings, bend.bendIndex), project, format).map(
+        ({ text }) => (
+          <Notice key={text} tone="warning" text={text} />
+        ),
+      )}
     </>
   );
 }
@@ -71,7 +77,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: "center",
     gap: 10,
     paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.field,
     backgroundColor: colors.selectionContainer,
   },

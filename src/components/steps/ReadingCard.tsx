@@ -3,36 +3,42 @@ import { StyleSheet, View } from "react-native";
 
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { SPACING } from "../theme/tokens";
+import { useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Measurement } from "../ui/Measurement";
 
 /** Font size times character count that fits the card of the narrowest phone. */
 const TEXT_CAPACITY = 480;
-const SHORT_WINDOW_SCALE = 0.75;
+const FONT_SIZES = { primary: { tall: 76, short: 56 }, secondary: { tall: 52, short: 44 } };
 
 interface Props {
   label: string;
   value: string;
   unit?: string;
   note?: string | null;
-  fontSize?: number;
+  emphasis?: keyof typeof FONT_SIZES;
 }
 
-/** One number, readable at arm's length. */
-export function ReadingCard({ label, value, unit, note, fontSize = 76 }: Props): ReactNode {
-  const maxFontSize = useWindowClass().isShort ? fontSize * SHORT_WINDOW_SCALE : fontSize;
+/** One number, readable at arm's length. It is too large to grow with the system text size. */
+export function ReadingCard({ label, value, unit, note, emphasis = "primary" }: Props): ReactNode {
+  const { isShort } = useWindowClass();
+  const maxFontSize = FONT_SIZES[emphasis][isShort ? "short" : "tall"];
+  const fontSize = Math.min(maxFontSize, TEXT_CAPACITY / value.length) / useFontScale();
+  const textVariant = isShort ? "secondary" : "body";
   return (
     <Card>
-      <View accessible style={styles.content}>
-        <AppText color="onSurfaceVariant">{label}</AppText>
+      <View accessible style={[styles.content, isShort && styles.shortContent]}>
+        <AppText variant={textVariant} color="onSurfaceVariant">
+          {label}
+        </AppText>
         <View style={styles.reading}>
-          <Measurement
-            value={value}
-            unit={unit}
-            fontSize={Math.min(maxFontSize, TEXT_CAPACITY / value.length)}
-          />
-          {note ? <AppText color="onSurfaceVariant">{note}</AppText> : null}
+          <Measurement value={value} unit={unit} fontSize={fontSize} />
+          {note ? (
+            <AppText variant={textVariant} color="onSurfaceVariant">
+              {note}
+            </AppText>
+          ) : null}
         </View>
       </View>
     </Card>
@@ -41,6 +47,7 @@ export function ReadingCard({ label, value, unit, note, fontSize = 76 }: Props):
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.sm },
+  shortContent: { paddingTop: 6, paddingBottom: 2 },
   reading: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -6,6 +6,7 @@ import { CutInstructions } from "./CutInstructions";
 import { FinishInstructions } from "./FinishInstructions";
 import { MarkInstructions } from "./MarkInstructions";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import type { BendPlan } from "../../utils/marks/bendPlan";
 import { describeCorrections, DISCLAIMER } from "../../utils/marks/describePlan";
 import { getWorkStepTitle, type WorkStep } from "../../utils/marks/workSteps";
@@ -34,11 +35,12 @@ function renderInstructions({ plan, workStep }: Props): ReactNode {
 export function StepInstructions({ plan, workStep }: Props): ReactNode {
   const title = getWorkStepTitle(workStep, plan);
   const { bender } = plan.project;
+  const { isShort } = useWindowClass();
   useAnnouncement(title);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isShort ? "display" : "title"}>
           {title}
         </AppText>
         {workStep.kind === "bend" && (
@@ -61,6 +63,7 @@ export function StepInstructions({ plan, workStep }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  shortContent: { gap: 6, paddingTop: 6 },
   titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   count: { marginLeft: "auto" },
 });

@@ -1,33 +1,28 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { StepCanvas } from "./StepCanvas";
 import { StepInstructions } from "./StepInstructions";
 import { goBack } from "../../hooks/goBack";
 import type { BendPlan } from "../../utils/marks/bendPlan";
 import { getWorkStepTitle, listWorkSteps } from "../../utils/marks/workSteps";
-import { TapeStrip } from "../marks/TapeStrip";
-import { createStyleHook } from "../theme/theme";
 import { ActionBar } from "../ui/ActionBar";
 import { ActionButton } from "../ui/ActionButton";
 import { SplitLayout } from "../ui/SplitLayout";
 import { StepHeader } from "../ui/StepHeader";
 
 export function StepView({ plan }: { plan: BendPlan }): ReactNode {
-  const styles = useStyles();
   const [stepIndex, setStepIndex] = useState(0);
   const workSteps = listWorkSteps(plan);
   const [workStep, nextStep] = workSteps.slice(stepIndex);
   if (!workStep) return null;
 
-  const drawingPane =
-    workStep.kind === "mark" ? (
-      <View style={styles.stripPane}>
-        <TapeStrip plan={plan} highlightedBendIndex={null} />
-      </View>
-    ) : (
+  const drawingPane = (
+    <>
+      <StepHeader title={plan.project.name} stepIndex={stepIndex} stepCount={workSteps.length} />
       <StepCanvas plan={plan} workStep={workStep} />
-    );
+    </>
+  );
   const controlPane = (
     <>
       <StepInstructions key={stepIndex} plan={plan} workStep={workStep} />
@@ -63,15 +58,7 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
       </ActionBar>
     </>
   );
-  return (
-    <>
-      <StepHeader title={plan.project.name} stepIndex={stepIndex} stepCount={workSteps.length} />
-      <SplitLayout drawingPane={drawingPane} controlPane={controlPane} controlHeight={2.6} />
-    </>
-  );
+  return <SplitLayout drawingPane={drawingPane} controlPane={controlPane} controlHeight={1.85} />;
 }
 
-const useStyles = createStyleHook((colors) => ({
-  stripPane: { flex: 1, justifyContent: "center", backgroundColor: colors.canvas },
-  backButton: { minWidth: 100 },
-}));
+const styles = StyleSheet.create({ backButton: { minWidth: 100 } });

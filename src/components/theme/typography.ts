@@ -5,7 +5,7 @@ import { Barlow_600SemiBold } from "@expo-google-fonts/barlow/600SemiBold";
 import { Barlow_700Bold } from "@expo-google-fonts/barlow/700Bold";
 import { BarlowSemiCondensed_500Medium } from "@expo-google-fonts/barlow-semi-condensed/500Medium";
 import { BarlowSemiCondensed_600SemiBold } from "@expo-google-fonts/barlow-semi-condensed/600SemiBold";
-import type { TextStyle } from "react-native";
+import { useWindowDimensions, type TextStyle } from "react-native";
 
 const TEXT_FONTS = {
   Barlow_400Regular,
@@ -20,6 +20,10 @@ export const FONT_ASSETS = { ...TEXT_FONTS, ...MaterialCommunityIcons.font };
 
 /** The largest system text size that the layouts are built for. */
 export const MAX_FONT_SCALE = 1.3;
+
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
 
 interface FontStyle extends Pick<TextStyle, "fontVariant"> {
   fontFamily: keyof typeof TEXT_FONTS;

@@ -9,7 +9,7 @@ import { AppText } from "./AppText";
 import { MESSAGE_TONES } from "./InlineMessage";
 import { Touchable } from "./Touchable";
 import type { ToastTone } from "../../hooks/toast";
-import { createStyleHook } from "../theme/theme";
+import { createStyleHook, useColors } from "../theme/theme";
 import { RADII, SPACING } from "../theme/tokens";
 
 function ToastCard({
@@ -22,6 +22,7 @@ function ToastCard({
   const styles = useStyles();
   const { icon, color } = MESSAGE_TONES[tone];
   const { text1: title, text2: detail, isVisible, hide } = toast;
+  const borderColor = useColors()[color];
   if (!title) return null;
   return (
     <Touchable
@@ -29,7 +30,7 @@ function ToastCard({
       accessibilityHint={detail}
       aria-hidden={!isVisible}
       onPress={() => hide()}
-      style={styles.toast}
+      style={[styles.toast, { borderColor }]}
     >
       <AppIcon name={icon} color={color} />
       <View style={styles.texts}>
@@ -70,7 +71,7 @@ const useStyles = createStyleHook((colors) => ({
     padding: 14,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.outlineVariant,
+
     backgroundColor: colors.surface,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },

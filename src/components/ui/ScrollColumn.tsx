@@ -13,7 +13,7 @@ interface Props extends ScrollViewProps {
 export function ScrollColumn({ contentRef, children, ...scrollProps }: Props): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView} {...scrollProps}>
       <View ref={contentRef} collapsable={false} style={[styles.column, { paddingBottom }]}>
         {children}
       </View>
@@ -22,6 +22,7 @@ export function ScrollColumn({ contentRef, children, ...scrollProps }: Props): R
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
   column: {
     ...READABLE_COLUMN,
     gap: SPACING.md,

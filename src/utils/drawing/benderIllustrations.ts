@@ -1,23 +1,22 @@
 // Pictures that explain a bender's values and its calibration. They are not to scale.
 
 import type { Drawing, Size } from "./drawing";
-import { buildMeasuredPart, type Measurement, type MeasurementTarget } from "./measuredPart";
+import { buildMeasuredPart } from "./measuredPart";
+import type { Measurement, MeasurementTarget } from "./measurementShapes";
 import { computeLayout } from "../geometry/computeLayout";
 import { createStraightDimension, createWidthDimension, SIDES_DEG } from "../geometry/dimension";
+import type { Point } from "../geometry/point";
 import { createBend, createPart, createStraight } from "../project/segmentShapes";
 
 const DIAMETER_MM = 50;
+const DIE_RADIUS_MM = 300;
 const MARK_MM = 330;
 const BEND_START_MM = 420;
 const MARK_OFFSET_MM = 150;
 
 const STRAIGHT_TUBE = createPart([createStraight(1000, "tangent")], DIAMETER_MM);
 const BENT_TUBE = createPart(
-  [
-    createStraight(BEND_START_MM, "tangent"),
-    createBend(130, 90, "L"),
-    createStraight(200, "tangent"),
-  ],
+  [createStraight(330, "tangent"), createBend(130, 90, "L"), createStraight(260, "tangent")],
   DIAMETER_MM,
 );
 const LIGHTLY_BENT_TUBE = createPart(
@@ -29,6 +28,10 @@ const LIGHTLY_BENT_TUBE = createPart(
   DIAMETER_MM,
 );
 
+const DIE_TUBE = createPart(
+  [createStraight(BEND_START_MM, "tangent"), createBend(DIE_RADIUS_MM, 90, "L")],
+  DIAMETER_MM,
+);
 const HALF_BENT_TUBE = createPart(
   [
     createStraight(BEND_START_MM, "tangent"),
@@ -39,7 +42,7 @@ const HALF_BENT_TUBE = createPart(
 );
 
 const TEST_BEND_PARTS = {
-  die: BENT_TUBE,
+  die: DIE_TUBE,
   blank: STRAIGHT_TUBE,
   angle: BENT_TUBE,
   legs: BENT_TUBE,
@@ -48,17 +51,21 @@ const TEST_BEND_PARTS = {
 
 export type TestBendView = keyof typeof TEST_BEND_PARTS;
 
-function createSpanAbove(fromMm: number, toMm: number): MeasurementTarget {
-  const from = { x: fromMm, y: 0 };
-  return {
-    dimension: {
-      from,
-      to: { x: toMm, y: 0 },
-      sideDeg: SIDES_DEG.above,
-      anchor: { x: 0, y: DIAMETER_MM / 2 },
-    },
-  };
+function createSpan(from: Point, to: Point, sideDeg: number): MeasurementTarget {
+  return { dimension: { from, to, sideDeg, anchor: from } };
 }
+
+const DIAMETER_SPAN = createSpan(
+  { x: 0, y: -DIAMETER_MM / 2 },
+  { x: 0, y: DIAMETER_MM / 2 },
+  SIDES_DEG.left,
+);
+const RADIUS_SPAN = createSpan(
+  { x: BEND_START_MM, y: 0 },
+  { x: BEND_START_MM, y: DIE_RADIUS_MM },
+  SIDES_DEG.left,
+);
+const MARK_SPAN = createSpan({ x: 0, y: DIAMETER_MM / 2 }, { x: MARK_MM, y: 0 }, SIDES_DEG.above);
 
 /** The test tube, with the measurement of the field `activeName` highlighted. */
 export function buildTestBendIllustration(
@@ -75,14 +82,17 @@ export function buildTestBendIllustration(
   function listMeasurements(): Measurement[] {
     switch (view) {
       case "die":
-        return [{ target: { bendIndexes: "all" }, text: "Radius", isHighlighted: true }];
+        return [
+          { target: DIAMETER_SPAN, text: "Ø", isHighlighted: activeName === "outerDiameterMm" },
+          { target: RADIUS_SPAN, text: "Radius", isHighlighted: activeName === "radiusMm" },
+        ];
       case "angle":
       case "secondAngle":
-        return [{ target: { bendIndexes: "all" }, text: "Angle", isHighlighted: true }];
+        return [{ target: { angleOfBendIndex: 0 }, text: "Angle", isHighlighted: true }];
       case "blank":
         return [
           {
-            target: createSpanAbove(0, MARK_MM),
+            target: MARK_SPAN,
             text: "Mark at",
             isHighlighted: activeName === "markMm",
           },

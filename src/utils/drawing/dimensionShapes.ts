@@ -18,7 +18,7 @@ const LABEL_RADIUS = 10;
 const EXTENSION_OVERHANG = 5;
 const POINT_RADIUS = 2.5;
 
-interface LabelStyle {
+export interface LabelStyle {
   text: string;
   isHighlighted: boolean;
 }
@@ -26,6 +26,8 @@ interface LabelStyle {
 interface DimensionStyle extends LabelStyle {
   /** From the dimension's anchor to its line, in dp. */
   distance: number;
+  /** Short ticks, extension lines to the measured points, or those lines with a dot on each point. */
+  ends: "ticks" | "lines" | "dots";
 }
 
 /** A text on a capsule that hides the lines behind it. */
@@ -59,7 +61,6 @@ function getTextRotationDeg({ sideDeg }: Dimension): number {
   return (((-Math.round(sideDeg) % 180) + 180) % 180) - 90;
 }
 
-/** A dimension line with an extension line to each measured point. */
 export function buildDimension(
   scene: Scene,
   dimension: Dimension,
@@ -72,7 +73,9 @@ export function buildDimension(
   };
   const buildExtensionPath = (point: Point): string =>
     buildLinePath(
-      convertToScreen(point, scene.viewport),
+      style.ends === "ticks"
+        ? movePoint(getLinePoint(point), -sideDeg, -EXTENSION_OVERHANG)
+        : convertToScreen(point, scene.viewport),
       movePoint(getLinePoint(point), -sideDeg, EXTENSION_OVERHANG),
     );
 
@@ -82,9 +85,9 @@ export function buildDimension(
     kind: "path",
     data: buildLinePath(lineStart, lineEnd) + buildExtensionPath(from) + buildExtensionPath(to),
     stroke: style.isHighlighted ? "selection" : "dimension",
-    strokeWidth: style.isHighlighted ? 1.25 : 0.6,
+    strokeWidth: style.isHighlighted ? 1.25 : 0.75,
   };
-  const markedPoints = style.isHighlighted ? [from, to] : [];
+  const markedPoints = style.ends === "dots" ? [from, to] : [];
   const points: Shape = {
     kind: "path",
     data: markedPoints

@@ -2,6 +2,7 @@ import { convertToScreen, type Viewport } from "./viewport";
 import type { BendLayout, SegmentLayout } from "../geometry/layout";
 import { movePoint, type Point } from "../geometry/point";
 import { getMiddlePoint } from "../geometry/segmentPoints";
+import type { Direction } from "../project/schema";
 
 /** SVG finds an arc's center from its rounded ends, which is ill-conditioned near 180°. */
 const MAX_SINGLE_ARC_DEG = 135;
@@ -54,10 +55,19 @@ export function buildCirclePath({ x, y }: Point, radius: number): string {
   return `M${formatPoint({ x: x - radius, y })}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0Z`;
 }
 
-function buildArcCommands(bend: BendLayout, viewport: Viewport): string {
-  const radius = Math.round(bend.radiusMm * viewport.scale * 100) / 100;
+/** An arc command without its end point. */
+function formatArc(radius: number, direction: Direction): string {
+  const roundedRadius = Math.round(radius * 100) / 100;
   // Sweep flag 0 is counterclockwise on the screen.
-  const command = `A${radius} ${radius} 0 0 ${bend.direction === "L" ? 0 : 1} `;
+  return `A${roundedRadius} ${roundedRadius} 0 0 ${direction === "L" ? 0 : 1} `;
+}
+
+export function buildArcPath(from: Point, to: Point, radius: number, direction: Direction): string {
+  return `M${formatPoint(from)}${formatArc(radius, direction)}${formatPoint(to)}`;
+}
+
+function buildArcCommands(bend: BendLayout, viewport: Viewport): string {
+  const command = formatArc(bend.radiusMm * viewport.scale, bend.direction);
   const lastArc = command + formatPoint(convertToScreen(bend.endPoint, viewport));
   if (bend.angleDeg <= MAX_SINGLE_ARC_DEG) return lastArc;
   return command + formatPoint(convertToScreen(getMiddlePoint(bend), viewport)) + lastArc;

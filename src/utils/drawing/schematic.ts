@@ -1,5 +1,6 @@
 import { buildDimension } from "./dimensionShapes";
 import type { Drawing, Size } from "./drawing";
+import { buildLinePath } from "./pathData";
 import { getTubeWidth, getVisibleIndexes, type Annotation, type Scene } from "./scene";
 import { buildSegmentLabels } from "./segmentLabels";
 import { buildStartMarker } from "./startMarker";
@@ -8,6 +9,7 @@ import {
   buildHighlightShapes,
   buildTickShapes,
   buildTubeShapes,
+  CENTERLINE_DASHES,
   getBlankEnds,
 } from "./tubeShapes";
 import {
@@ -39,6 +41,9 @@ const OVERALL_DIMENSION_DISTANCE = 42;
 const LABEL_INSET = 33;
 const OVERALL_DIMENSION_INSET = 65;
 const MAX_TAP_DISTANCE = 24;
+
+/** On a very low canvas the part takes priority over the labels around it. */
+const MAX_INSET_RATIO = 0.23;
 
 export interface SchematicOptions {
   part: Part;
@@ -80,8 +85,7 @@ function findSelectedDimension({
 }
 
 function getInsets({ size, showsOverallSize, captionHeight = 0 }: SchematicOptions): Insets {
-  // On a very low canvas the part takes priority over the labels around it.
-  const verticalInset = Math.min(LABEL_INSET, size.height / 6);
+  const verticalInset = Math.min(LABEL_INSET, MAX_INSET_RATIO * size.height);
   const insets = {
     ...createUniformInsets(LABEL_INSET),
     top: verticalInset + captionHeight,
@@ -97,7 +101,7 @@ function isClearOfControls(
   viewport: Viewport,
   { width, height }: Size,
 ): boolean {
-  const clearanceMm = (height / 2 + LABEL_INSET) / viewport.scale;
+  const clearanceMm = (height / 2 + OVERALL_DIMENSION_DISTANCE) / viewport.scale;
   return [height / 2, width - height / 2].every(
     (x) =>
       findNearestSegmentIndex(
@@ -123,11 +127,11 @@ export function fitSchematic(options: SchematicOptions): Viewport {
 
   const below = fitViewport(bounds, size, {
     ...insets,
-    top: Math.max(insets.top, controlsSize.height + 20),
+    top: Math.max(insets.top, controlsSize.height + SELECTED_DIMENSION_DISTANCE),
   });
   const beside = fitViewport(bounds, size, {
     ...insets,
-    left: Math.max(insets.left, controlsSize.width + 24),
+    left: Math.max(insets.left, controlsSize.width + LABEL_INSET),
   });
   return below.scale >= beside.scale ? below : beside;
 }
@@ -139,7 +143,11 @@ function buildAnnotations(scene: Scene, options: SchematicOptions): Annotation[]
   if (options.showsOverallSize && !layout.hasTooShortStraight) {
     const width = createWidthDimension(layout.bounds);
     const height = createHeightDimension(layout.bounds);
-    const style = { distance: OVERALL_DIMENSION_DISTANCE, isHighlighted: false };
+    const style = {
+      distance: OVERALL_DIMENSION_DISTANCE,
+      isHighlighted: false,
+      ends: "ticks",
+    } as const;
     const widthText = `${formatLength(getDimensionLengthMm(width), format)} ${getSizeReferenceLabel(part)}`;
     const heightText = formatLength(getDimensionLengthMm(height), format);
     annotations.push(
@@ -156,10 +164,25 @@ function buildAnnotations(scene: Scene, options: SchematicOptions): Annotation[]
         text,
         distance: SELECTED_DIMENSION_DISTANCE,
         isHighlighted: true,
+        ends: "dots",
       }),
     );
   }
   return annotations;
+}
+
+/** Where the first segment will go: the start marker and a dash-dot line across the canvas. */
+function buildEmptySchematic({ part, layout, size }: SchematicOptions): Drawing {
+  const origin = { x: 2 * LABEL_INSET, y: size.height / 2 };
+  const data = buildLinePath(origin, { ...origin, x: size.width - origin.x });
+  const startMarker = buildStartMarker({ part, layout, size, viewport: { scale: 0, origin } });
+  return {
+    ...size,
+    shapes: [
+      { kind: "path", data, stroke: "dimension", strokeWidth: 1, dashArray: CENTERLINE_DASHES },
+      ...startMarker.shapes,
+    ],
+  };
 }
 
 /** The picture of a part, as the Editor, the step view and the PDF show it. */
@@ -168,7 +191,7 @@ export function buildSchematic(
   viewport = fitSchematic(options),
 ): Drawing {
   const { part, layout, size, selectedIndex, controlsSize = NO_CONTROLS } = options;
-  if (layout.segments.length === 0) return { ...size, shapes: [] };
+  if (layout.segments.length === 0) return buildEmptySchematic(options);
 
   const scene = { part, layout, size, viewport };
   const visibleIndexes = getVisibleIndexes(scene);

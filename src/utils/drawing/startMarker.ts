@@ -10,7 +10,6 @@ import {
 import { getBlankEnds } from "./tubeShapes";
 import { cosDeg, sinDeg } from "../geometry/angle";
 import { movePoint } from "../geometry/point";
-import { getSegment } from "../geometry/segmentPoints";
 
 const ARROW_GAP = 4;
 const ARROW_SIDE = 12;
@@ -19,7 +18,7 @@ const TEXT_HALF_HEIGHT = 7;
 
 /** An arrow that points into the start of the blank, and the word START. */
 export function buildStartMarker(scene: Scene): Annotation {
-  const { startHeadingDeg } = getSegment(scene.layout.segments, 0);
+  const startHeadingDeg = scene.layout.segments[0]?.startHeadingDeg ?? 0;
   const { start } = getBlankEnds(scene.part, scene.layout);
   const tip = getScreenPointBeside(scene, start, startHeadingDeg, -ARROW_GAP);
   const corners = [150, -150].map((offsetDeg) =>

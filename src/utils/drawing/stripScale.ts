@@ -4,7 +4,7 @@ import type { MarkOrigin } from "../project/schema";
 
 /** Blank space at each end of the strip, in dp. */
 const STRIP_MARGIN = 16;
-const MIN_BEND_SPACING = 30;
+const MIN_BEND_SPACING = 32;
 const MAX_STRIP_WIDTH = 20_000;
 const MAX_DP_PER_MM = 50;
 

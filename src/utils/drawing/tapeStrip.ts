@@ -2,6 +2,7 @@ import type { Drawing, Shape } from "./drawing";
 import { buildLinePath, buildPolygonPath, buildRectanglePath } from "./pathData";
 import { buildRulerShapes } from "./ruler";
 import { convertToStripX, createStripScale, type StripScale, type StripWindow } from "./stripScale";
+import { ALLOWANCE_DASHES } from "./tubeShapes";
 import type { BendPlan } from "../marks/bendPlan";
 import { formatBendLabel, type BendStep } from "../marks/bendSteps";
 import type { Units } from "../units/units";
@@ -49,7 +50,13 @@ function buildBlankShapes({ trimMarks }: BendPlan, scale: StripScale): Shape[] {
       strokeWidth: 1,
     },
     { kind: "path", data: allowancesData, stroke: "background", strokeWidth },
-    { kind: "path", data: allowancesData, stroke: "tubeEdge", strokeWidth, dashArray: "1.5 2.5" },
+    {
+      kind: "path",
+      data: allowancesData,
+      stroke: "tubeEdge",
+      strokeWidth,
+      dashArray: ALLOWANCE_DASHES,
+    },
   ];
 }
 

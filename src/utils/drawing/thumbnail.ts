@@ -11,6 +11,6 @@ const MAX_BOLD_SEGMENT_COUNT = 25;
 export function buildThumbnail({ segments, bounds }: Layout, size: Size): Drawing {
   const insets = createUniformInsets(INSET_RATIO * Math.min(size.width, size.height));
   const data = buildCenterlinePath(segments, fitViewport(bounds, size, insets));
-  const strokeWidth = segments.length > MAX_BOLD_SEGMENT_COUNT ? 1.5 : 4.5;
+  const strokeWidth = segments.length > MAX_BOLD_SEGMENT_COUNT ? 0.8 : 4.5;
   return { ...size, shapes: [{ kind: "path", data, stroke: "tube", strokeWidth }] };
 }

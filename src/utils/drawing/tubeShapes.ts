@@ -6,6 +6,9 @@ import type { Layout, Part, SegmentLayout } from "../geometry/layout";
 import { movePoint, type Point } from "../geometry/point";
 import { getMiddleHeadingDeg, getMiddlePoint } from "../geometry/segmentPoints";
 
+export const CENTERLINE_DASHES = "9 3 2 3";
+export const ALLOWANCE_DASHES = "1.5 2.5";
+
 const EDGE_WIDTH = 1.25;
 const TICK_OVERHANG = 5;
 /** A bend shorter than this on screen gets only its center tick; three would merge. */
@@ -35,7 +38,7 @@ export function buildAllowanceShape(scene: Scene): Shape {
     data,
     stroke: "tubeEdge",
     strokeWidth: getTubeWidth(scene),
-    dashArray: "1.5 2.5",
+    dashArray: ALLOWANCE_DASHES,
   };
 }
 
@@ -45,7 +48,7 @@ export function buildTubeShapes(scene: Scene, segments: readonly SegmentLayout[]
   return [
     { kind: "path", data, stroke: "tubeEdge", strokeWidth: tubeWidth },
     { kind: "path", data, stroke: "tube", strokeWidth: tubeWidth - 2 * EDGE_WIDTH },
-    { kind: "path", data, stroke: "centerline", strokeWidth: 1, dashArray: "9 3 2 3" },
+    { kind: "path", data, stroke: "centerline", strokeWidth: 1, dashArray: CENTERLINE_DASHES },
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { MeasurementTarget } from "../drawing/measuredPart";
+import type { MeasurementTarget } from "../drawing/measurementShapes";
 import type { Layout } from "../geometry/layout";
 import { ANGLE_RULE, LENGTH_RULE, RADIUS_RULE } from "../project/limits";
 import type { SegmentShape } from "../project/schema";
