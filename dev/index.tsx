@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
 import { loadBrowserServices } from "./browser/browserServices";
+import { applyStoredFontScale } from "./browser/fontScale";
 import { deviceServices } from "../src/api/device/deviceServices";
 import type { Services } from "../src/api/services";
 import { AppRoot } from "../src/components/AppRoot";
@@ -13,6 +14,7 @@ function startApp(services: Services): void {
 }
 
 if (Platform.OS === "web") {
+  applyStoredFontScale();
   loadBrowserServices().then(startApp, console.error);
 } else {
   startApp(deviceServices);

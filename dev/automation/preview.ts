@@ -89,3 +89,11 @@ export async function pickImportFile(page: Page, content: string | Buffer): Prom
     await chooserPromise
   ).setFiles({ name: "import.json", mimeType: "application/json", buffer: Buffer.from(content) });
 }
+
+/** A phone's writes are synchronous, but the preview copies its database to storage afterwards. */
+export async function waitForDatabaseWrites(page: Page): Promise<void> {
+  await page.evaluate(
+    ({ cacheName }) => navigator.locks.request(cacheName, () => null),
+    DATABASE_LOCATION,
+  );
+}

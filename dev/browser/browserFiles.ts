@@ -37,6 +37,8 @@ async function pickFile(maxByteCount: number): Promise<PickedFile> {
     input.addEventListener("cancel", resolve);
     input.click();
   });
+  // A benchmark times the import from this mark.
+  performance.mark("file-picked");
   const file = input.files?.[0];
   if (!file) return { status: "cancelled" };
   if (file.size > maxByteCount) return { status: "tooLarge" };

@@ -21,6 +21,8 @@ export async function loadBrowserServices(): Promise<Services> {
 
   function openDatabase(): Database {
     const connection = new sqlJs.Database(databaseFile);
+    // A benchmark times the list from this mark.
+    performance.mark("database-loaded");
     return createDatabase(
       adaptSqlJsDatabase(connection, () => {
         writeDatabaseFile(connection.export()).catch(console.error);

@@ -73,6 +73,7 @@ for (const { name: deviceName, viewport, insets, themes, fontScale } of DEVICES)
         test(sceneName, async ({ page, context }) => {
           const devTools = await context.newCDPSession(page);
           await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+          if (fontScale) await page.addInitScript(`localStorage.fontScale = ${fontScale}`);
           await openPreview(page, scene, scene.path);
           for (const step of scene.steps ?? []) {
             await (typeof step === "function" ? step(page) : tapControls(page, step));

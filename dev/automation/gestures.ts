@@ -1,0 +1,26 @@
+import type { Page } from "@playwright/test";
+
+import type { Point } from "../../src/utils/geometry/point";
+
+type FingerPair = readonly [Point, Point];
+
+/** Touches with two fingers at the first pair of points, moves through the others and lifts. */
+export async function moveTwoFingers(page: Page, positions: readonly FingerPair[]): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  for (const [index, fingers] of positions.entries()) {
+    const touchPoints = fingers.map((point, id) => ({ ...point, id }));
+    await devTools.send("Input.dispatchTouchEvent", {
+      type: index === 0 ? "touchStart" : "touchMove",
+      touchPoints,
+    });
+  }
+  await devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+/** Two fingers `spread` apart, level with `center`. */
+export function getFingerPair({ x, y }: Point, spread: number): FingerPair {
+  return [
+    { x: x - spread / 2, y },
+    { x: x + spread / 2, y },
+  ];
+}
