@@ -1,0 +1,8 @@
+/** A promise that stays pending until the test calls `resolve`. */
+export function createDeferred<Value>(): { promise: Promise<Value>; resolve(value: Value): void } {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
