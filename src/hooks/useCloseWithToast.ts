@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useEffect, useRef } from "react";
 
 import { goBack } from "./goBack";
@@ -9,9 +10,12 @@ import type { Message } from "../utils/message";
  * go to the modal's own toast host and disappear with it.
  */
 export function useCloseWithToast(): (tone: ToastTone, message: Message) => void {
+  const navigation = useNavigation();
   const onUnmountRef = useRef<() => void>(null);
   useEffect(() => () => onUnmountRef.current?.(), []);
   return (tone, message) => {
+    // The user may have closed the route already; going back again would leave the screen under it.
+    if (!navigation.isFocused()) return showToast(tone, message);
     onUnmountRef.current = () => showToast(tone, message);
     goBack();
   };

@@ -40,7 +40,7 @@ export function useFileExport(
       closeWithToast("warning", { title: "The file is not complete", detail: omissionNote });
     } else if (method === "save") closeWithToast("success", { title: "Saved", detail: file.name });
     // The share sheet does not report whether it was cancelled, so it gets no toast.
-    else goBack();
+    else if (navigation.isFocused()) goBack();
   }
 
   return {
