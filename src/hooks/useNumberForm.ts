@@ -73,7 +73,10 @@ export function useNumberForm<const Fields extends Record<string, FormField>, Ou
   type Name = FieldName<Fields>;
   const format = useLengthFormat();
   const [typedTexts, setTypedTexts] = useState<Partial<Record<Name, string>>>({});
-  const [focus, setFocus] = useState({ name: initialActiveName, isSelected: true });
+  const initialFocus = { name: initialActiveName, isSelected: true };
+  const [lastFocus, setFocus] = useState(initialFocus);
+  // `fields` can lose the active field, as a shape's outer diameter once the details have one.
+  const focus = lastFocus.name === null || lastFocus.name in fields ? lastFocus : initialFocus;
   const [revealedNames, setRevealedNames] = useState<readonly Name[]>([]);
 
   const definitions: Record<Name, FormField> = fields;
