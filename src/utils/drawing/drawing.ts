@@ -3,7 +3,7 @@
 import type { Point } from "../geometry/point";
 
 /** A color role. Each renderer maps the roles to its own palette. */
-export type ColorRole =
+type ColorRole =
   | "background"
   | "grid"
   | "tube"
@@ -23,7 +23,7 @@ export type ColorRole =
 
 export type Palette = Record<ColorRole, string>;
 
-export interface PathShape {
+interface PathShape {
   kind: "path";
   /** SVG path data. */
   data: string;

@@ -1,38 +1,38 @@
-import { RADIANS_PER_DEGREE } from "./angle";
 import type { BendLayout, Bounds, SegmentLayout } from "./layout";
-import type { Point } from "./point";
-import { getArcPoint } from "./segmentPoints";
+import { getUnitVector, type Point } from "./point";
 
-function createEmptyBounds(): Bounds {
-  return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-}
-
-function includeBox(bounds: Bounds, { x, y }: Point, halfWidth: number, halfHeight: number): void {
-  if (x - halfWidth < bounds.minX) bounds.minX = x - halfWidth;
-  if (x + halfWidth > bounds.maxX) bounds.maxX = x + halfWidth;
-  if (y - halfHeight < bounds.minY) bounds.minY = y - halfHeight;
-  if (y + halfHeight > bounds.maxY) bounds.maxY = y + halfHeight;
+function includePoint(bounds: Bounds, x: number, y: number): void {
+  if (x < bounds.minX) bounds.minX = x;
+  if (x > bounds.maxX) bounds.maxX = x;
+  if (y < bounds.minY) bounds.minY = y;
+  if (y > bounds.maxY) bounds.maxY = y;
 }
 
 function includeCrossSection(
   bounds: Bounds,
-  point: Point,
-  headingDeg: number,
+  { x, y }: Point,
+  tangent: Point,
   halfDiameterMm: number,
 ): void {
-  const headingRad = headingDeg * RADIANS_PER_DEGREE;
-  const halfWidthMm = Math.abs(halfDiameterMm * Math.sin(headingRad));
-  const halfHeightMm = Math.abs(halfDiameterMm * Math.cos(headingRad));
-  includeBox(bounds, point, halfWidthMm, halfHeightMm);
+  if (halfDiameterMm === 0) return includePoint(bounds, x, y);
+  includePoint(bounds, x - halfDiameterMm * tangent.y, y + halfDiameterMm * tangent.x);
+  includePoint(bounds, x + halfDiameterMm * tangent.y, y - halfDiameterMm * tangent.x);
 }
 
 /** Between its ends, an arc has an extreme wherever its heading is a multiple of 90°. */
 function includeArcExtremes(bounds: Bounds, bend: BendLayout, halfDiameterMm: number): void {
-  const minHeadingDeg = Math.min(bend.startHeadingDeg, bend.endHeadingDeg);
+  const isLeft = bend.direction === "L";
+  const leftMm = isLeft ? bend.radiusMm : -bend.radiusMm;
+  const minHeadingDeg = isLeft ? bend.startHeadingDeg : bend.endHeadingDeg;
   const maxHeadingDeg = minHeadingDeg + bend.angleDeg;
-  const firstHeadingDeg = (Math.floor(minHeadingDeg / 90) + 1) * 90;
-  for (let headingDeg = firstHeadingDeg; headingDeg < maxHeadingDeg; headingDeg += 90) {
-    includeCrossSection(bounds, getArcPoint(bend, headingDeg), headingDeg, halfDiameterMm);
+  for (
+    let headingDeg = Math.ceil(minHeadingDeg / 90) * 90;
+    headingDeg < maxHeadingDeg;
+    headingDeg += 90
+  ) {
+    const tangent = getUnitVector(headingDeg);
+    const point = { x: bend.center.x + leftMm * tangent.y, y: bend.center.y - leftMm * tangent.x };
+    includeCrossSection(bounds, point, tangent, halfDiameterMm);
   }
 }
 
@@ -41,27 +41,27 @@ export function computeTubeBounds(
   segments: readonly SegmentLayout[],
   halfDiameterMm: number,
 ): Bounds {
-  const firstSegment = segments[0];
-  if (!firstSegment) return { minX: 0, minY: 0, maxX: 0, maxY: 0 };
-
-  const bounds = createEmptyBounds();
-  includeCrossSection(
-    bounds,
-    firstSegment.startPoint,
-    firstSegment.startHeadingDeg,
-    halfDiameterMm,
-  );
-  for (const segment of segments) {
-    includeCrossSection(bounds, segment.endPoint, segment.endHeadingDeg, halfDiameterMm);
+  // Every part starts at the origin.
+  const bounds = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
+  const [first] = segments;
+  if (first)
+    includeCrossSection(
+      bounds,
+      first.startPoint,
+      getUnitVector(first.startHeadingDeg),
+      halfDiameterMm,
+    );
+  segments.forEach((segment) => {
+    includeCrossSection(bounds, segment.endPoint, segment.endTangent, halfDiameterMm);
     if (segment.type === "bend") includeArcExtremes(bounds, segment, halfDiameterMm);
-  }
+  });
   return bounds;
 }
 
 /** The smallest bounds that contain `bounds` and every point. */
 export function extendBounds(bounds: Bounds, points: readonly Point[]): Bounds {
   const extendedBounds = { ...bounds };
-  for (const point of points) includeBox(extendedBounds, point, 0, 0);
+  for (const point of points) includePoint(extendedBounds, point.x, point.y);
   return extendedBounds;
 }
 

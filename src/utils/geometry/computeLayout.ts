@@ -9,23 +9,25 @@ import {
   type SegmentLayout,
   type StraightLayout,
 } from "./layout";
-import { movePoint } from "./point";
+import { getUnitVector } from "./point";
 import { TURN_SIGNS } from "./segmentPoints";
 import { computeSetbackMm } from "./setback";
 import { LENGTH_TOLERANCE_MM } from "./tolerance";
 import { getApplicableBender } from "../bender/dieMatch";
-import type { BendShape, SegmentShape, StraightShape } from "../project/schema";
+import type { BendShape, LengthReference, StraightShape } from "../project/schema";
 
 /** Where the previous segment ends, and so where the next one starts. */
-type SegmentEnd = Pick<SegmentLayout, "endPosMm" | "endPoint" | "endHeadingDeg">;
+type SegmentEnd = Pick<SegmentLayout, "endPosMm" | "endPoint" | "endHeadingDeg" | "endTangent">;
 
-function computeAdjacentSetbackMm(
-  straight: StraightShape,
-  neighbor: SegmentShape | undefined,
-  halfDiameterMm: number,
-): number {
-  if (neighbor?.type !== "bend") return 0;
-  return computeSetbackMm(neighbor, straight.lengthReference, halfDiameterMm);
+/** The sum of the setbacks of the bends beside the straight at `index`. */
+function computeMinLengthMm(part: Part, index: number, reference: LengthReference): number {
+  if (reference === "tangent") return 0;
+  let minLengthMm = 0;
+  for (const neighbor of [part.segments[index - 1], part.segments[index + 1]]) {
+    if (neighbor?.type === "bend")
+      minLengthMm += computeSetbackMm(neighbor, reference, getHalfDiameterMm(part));
+  }
+  return minLengthMm;
 }
 
 function computeStraightLayout(
@@ -33,16 +35,21 @@ function computeStraightLayout(
   previous: SegmentEnd,
   minLengthMm: number,
 ): StraightLayout {
+  const { endPosMm: startPosMm, endPoint: startPoint, endHeadingDeg, endTangent } = previous;
   const remainingMm = straight.lengthMm - minLengthMm;
-  const tangentLengthMm = Math.max(remainingMm, 0);
+  const tangentLengthMm = remainingMm > 0 ? remainingMm : 0;
   return {
     type: "straight",
-    startPosMm: previous.endPosMm,
-    endPosMm: previous.endPosMm + tangentLengthMm,
-    startPoint: previous.endPoint,
-    endPoint: movePoint(previous.endPoint, previous.endHeadingDeg, tangentLengthMm),
-    startHeadingDeg: previous.endHeadingDeg,
-    endHeadingDeg: previous.endHeadingDeg,
+    startPosMm,
+    endPosMm: startPosMm + tangentLengthMm,
+    startPoint,
+    endPoint: {
+      x: startPoint.x + tangentLengthMm * endTangent.x,
+      y: startPoint.y + tangentLengthMm * endTangent.y,
+    },
+    startHeadingDeg: endHeadingDeg,
+    endHeadingDeg,
+    endTangent,
     tangentLengthMm,
     minLengthMm,
     isTooShort: remainingMm < -LENGTH_TOLERANCE_MM,
@@ -55,19 +62,32 @@ function computeBendLayout(
   bendIndex: number,
   bender: Part["bender"],
 ): BendLayout {
+  const {
+    endPosMm: startPosMm,
+    endPoint: startPoint,
+    endHeadingDeg: startHeadingDeg,
+    endTangent: startTangent,
+  } = previous;
   const arcLengthFactor = getApplicableBender(bender, radiusMm)?.arcLengthFactor ?? 1;
   const arcMm = arcLengthFactor * radiusMm * angleDeg * RADIANS_PER_DEGREE;
   const turnSign = TURN_SIGNS[direction];
-  const center = movePoint(previous.endPoint, previous.endHeadingDeg + 90 * turnSign, radiusMm);
-  const endHeadingDeg = previous.endHeadingDeg + turnSign * angleDeg;
+  const endHeadingDeg = startHeadingDeg + turnSign * angleDeg;
+  const endTangent = getUnitVector(endHeadingDeg);
+  // The center lies this far to the left of the tube, and the left of (x, y) is (−y, x).
+  const leftMm = turnSign * radiusMm;
+  const center = {
+    x: startPoint.x - leftMm * startTangent.y,
+    y: startPoint.y + leftMm * startTangent.x,
+  };
   return {
     type: "bend",
-    startPosMm: previous.endPosMm,
-    endPosMm: previous.endPosMm + arcMm,
-    startPoint: previous.endPoint,
-    endPoint: movePoint(center, endHeadingDeg - 90 * turnSign, radiusMm),
-    startHeadingDeg: previous.endHeadingDeg,
+    startPosMm,
+    endPosMm: startPosMm + arcMm,
+    startPoint,
+    endPoint: { x: center.x + leftMm * endTangent.y, y: center.y - leftMm * endTangent.x },
+    startHeadingDeg,
     endHeadingDeg,
+    endTangent,
     bendIndex,
     arcMm,
     center,
@@ -83,14 +103,15 @@ function createBendMark({ bendIndex, startPosMm, endPosMm, arcMm }: BendLayout):
 
 /** Derives the geometry, totals and centerline marks of a part. Nothing is rounded. */
 export function computeLayout(part: Part): Layout {
-  const halfDiameterMm = getHalfDiameterMm(part);
+  const startHeadingDeg = part.viewRotationDeg ?? 0;
   const segments: SegmentLayout[] = [];
   const marks: BendMark[] = [];
   let hasTooShortStraight = false;
   let previous: SegmentEnd = {
     endPosMm: part.startAllowanceMm,
     endPoint: { x: 0, y: 0 },
-    endHeadingDeg: part.viewRotationDeg ?? 0,
+    endHeadingDeg: startHeadingDeg,
+    endTangent: getUnitVector(startHeadingDeg),
   };
 
   part.segments.forEach((segment, index) => {
@@ -102,8 +123,7 @@ export function computeLayout(part: Part): Layout {
       current = computeStraightLayout(
         segment,
         previous,
-        computeAdjacentSetbackMm(segment, part.segments[index - 1], halfDiameterMm) +
-          computeAdjacentSetbackMm(segment, part.segments[index + 1], halfDiameterMm),
+        computeMinLengthMm(part, index, segment.lengthReference),
       );
       hasTooShortStraight ||= current.isTooShort;
     }
@@ -117,7 +137,7 @@ export function computeLayout(part: Part): Layout {
     developedMm: previous.endPosMm - part.startAllowanceMm,
     blankMm: previous.endPosMm + part.endAllowanceMm,
     endPoint: previous.endPoint,
-    bounds: computeTubeBounds(segments, halfDiameterMm),
+    bounds: computeTubeBounds(segments, getHalfDiameterMm(part)),
     hasTooShortStraight,
   };
 }

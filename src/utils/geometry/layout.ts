@@ -25,6 +25,8 @@ interface BaseSegmentLayout {
   /** Headings are counterclockwise from the x axis and accumulate past 360°. */
   startHeadingDeg: number;
   endHeadingDeg: number;
+  /** The unit vector of `endHeadingDeg`, which saves its users the trigonometry. */
+  endTangent: Point;
 }
 
 export interface StraightLayout extends BaseSegmentLayout {

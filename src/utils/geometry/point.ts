@@ -5,6 +5,11 @@ export interface Point {
   y: number;
 }
 
+export function getUnitVector(headingDeg: number): Point {
+  const headingRad = headingDeg * RADIANS_PER_DEGREE;
+  return { x: Math.cos(headingRad), y: Math.sin(headingRad) };
+}
+
 /** Moves `point` by `distance` along `headingDeg`, measured from the x axis toward the y axis. */
 export function movePoint(point: Point, headingDeg: number, distance: number): Point {
   const headingRad = headingDeg * RADIANS_PER_DEGREE;

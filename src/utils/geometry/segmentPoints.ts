@@ -6,7 +6,7 @@ import type { Direction } from "../project/schema";
 export const TURN_SIGNS: Record<Direction, number> = { L: 1, R: -1 };
 
 /** The point of the centerline of `bend` at which the tube runs along `headingDeg`. */
-export function getArcPoint(bend: BendLayout, headingDeg: number): Point {
+function getArcPoint(bend: BendLayout, headingDeg: number): Point {
   return movePoint(bend.center, headingDeg - 90 * TURN_SIGNS[bend.direction], bend.radiusMm);
 }
 
