@@ -17,21 +17,42 @@ import type { LengthFormat } from "../units/units";
 const RUNNING_TITLE_HEIGHT = 32;
 const FOOTER_HEIGHT = 30;
 const FOOTER_GAP = 6;
+/** The schematic takes the first of these heights at which the whole map fits one page. */
+const SINGLE_PAGE_SCHEMATIC_HEIGHTS = [360, 330, 300, 270, 240, 205];
+/** Leaves page 1 room for four bends under the tallest title block. */
+const MULTI_PAGE_SCHEMATIC_HEIGHT = 290;
+
+function getBodyHeight({ units }: LengthFormat): number {
+  return getPageHeight(getPaper(units)) - FOOTER_HEIGHT;
+}
 
 function buildTextSection(heading: string, paragraphs: readonly string[]): Section {
   return { heading: [createHeadingBlock(heading)], rows: paragraphs.flatMap(createTextBlocks) };
 }
 
-function buildSections(plan: BendPlan, format: LengthFormat): Section[] {
+function buildPages(plan: BendPlan, format: LengthFormat): Block[][] {
   const warnings = describeWarnings(plan.warnings, plan.project, format).map(({ text }) => text);
   const notes = plan.project.notes.trim();
-  return [
-    buildOverviewSection(plan, format),
+  const detailSections = [
     buildMarksSection(plan, format),
     buildTextSection("(!) Check before bending", warnings),
     buildSegmentsSection(plan, format),
     buildTextSection("Notes", notes === "" ? [] : [notes]),
   ];
+
+  function paginate(schematicHeight: number): Block[][] {
+    const sections = [buildOverviewSection(plan, format, schematicHeight), ...detailSections];
+    return paginateSections(
+      sections,
+      getBodyHeight(format) - FOOTER_GAP,
+      createRunningTitle(plan, format),
+    );
+  }
+
+  const singlePageHeight = SINGLE_PAGE_SCHEMATIC_HEIGHTS.find(
+    (height) => paginate(height).length === 1,
+  );
+  return paginate(singlePageHeight ?? MULTI_PAGE_SCHEMATIC_HEIGHT);
 }
 
 function createRunningTitle({ project, layout }: BendPlan, format: LengthFormat): Block {
@@ -68,14 +89,9 @@ export function buildFabricationMap(
   if (!plan) throw new Error(`project ${project.id} has a straight that is too short`);
 
   const paper = getPaper(format.units);
-  const bodyHeight = getPageHeight(paper) - FOOTER_HEIGHT;
-  const pages = paginateSections(
-    buildSections(plan, format),
-    bodyHeight - FOOTER_GAP,
-    createRunningTitle(plan, format),
-  );
+  const pages = buildPages(plan, format);
   const pageElements = pages.map((blocks, pageIndex) => {
-    const body = createBlock("body", bodyHeight, ...blocks.map((block) => block.markup));
+    const body = createBlock("body", getBodyHeight(format), ...blocks.map((block) => block.markup));
     return createDiv("page", body.markup, createFooter(project, pageIndex, pages.length));
   });
 

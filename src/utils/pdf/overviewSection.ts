@@ -15,7 +15,6 @@ import { joinDetails } from "../text";
 import { formatLengthWithUnit } from "../units/formatLength";
 import type { LengthFormat } from "../units/units";
 
-const SCHEMATIC_HEIGHT = 250;
 /** The padding, borders and label of a cell of the title block. */
 const CELL_BASE_HEIGHT = 26;
 const LINE_HEIGHT_RATIO = 1.2;
@@ -67,7 +66,11 @@ function createDrawingBlock(drawing: Drawing): Block {
 }
 
 /** The top of page 1: title block, schematic and tape strip. */
-export function buildOverviewSection(plan: BendPlan, format: LengthFormat): Section {
+export function buildOverviewSection(
+  plan: BendPlan,
+  format: LengthFormat,
+  schematicHeight: number,
+): Section {
   const { project, layout } = plan;
   const titleBlocks = createTitleBlocks(plan, format);
   if (project.segments.length === 0) return { heading: [], rows: titleBlocks };
@@ -81,7 +84,7 @@ export function buildOverviewSection(plan: BendPlan, format: LengthFormat): Sect
     part: project,
     layout,
     format,
-    size: { width: CONTENT_WIDTH, height: SCHEMATIC_HEIGHT },
+    size: { width: CONTENT_WIDTH, height: schematicHeight },
     selectedIndex: null,
     showsSegmentNumbers: true,
     showsOverallSize: true,

@@ -16,7 +16,7 @@ export function getPageHeight({ heightPt, marginPt }: Paper): number {
 // System fonts only: printing starts as soon as the page loads.
 const RULES = `
 * { box-sizing: border-box; }
-body { margin: 0; color: #000; background: #fff; font: ${TEXT_FONT_SIZE}px/1.2 -apple-system, Roboto, Helvetica, Arial, sans-serif;
+body { margin: 0 1px; color: #000; background: #fff; font: ${TEXT_FONT_SIZE}px/1.2 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   font-variant-numeric: tabular-nums; font-variant-ligatures: none; -webkit-text-size-adjust: none; }
 svg { display: block; margin: auto; max-width: 100%; }
 .page + .page { break-before: page; }
