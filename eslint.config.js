@@ -20,6 +20,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      "object-shorthand": "error",
       curly: ["error", "multi-line"],
       "import/order": [
         "error",
@@ -52,6 +53,13 @@ module.exports = defineConfig([
       "no-restricted-globals": [
         "error",
         { name: "parseFloat", message: "It reads a prefix. Use parseLength." },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXExpressionContainer > Literal[value=' ']",
+          message: "React Native refuses text outside a Text.",
+        },
       ],
       "no-restricted-properties": [
         "error",

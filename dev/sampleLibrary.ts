@@ -65,12 +65,12 @@ export const MAIN_HOOP = createSampleProject("hoop", 1, {
   outerDiameterMm: 44.45,
   wallMm: 3.048,
   ...HOOP.buildShape({
-    width: 1574.8,
-    height: 1016,
-    topWidth: 1270,
-    lean: 20,
-    radius: 152.4,
-    halfDiameter: 22.225,
+    widthMm: 1574.8,
+    heightMm: 1016,
+    topWidthMm: 1270,
+    leanDeg: 20,
+    radiusMm: 152.4,
+    halfDiameterMm: 22.225,
   }),
 });
 
@@ -78,14 +78,20 @@ export const GATE_FRAME = createSampleProject("gate", 5, {
   name: "Gate frame",
   material: "Galvanized",
   outerDiameterMm: 33.7,
-  ...FRAME.buildShape({ width: 1800, height: 1000, gap: 2, radius: 100, halfDiameter: 16.85 }),
+  ...FRAME.buildShape({
+    widthMm: 1800,
+    heightMm: 1000,
+    gapMm: 2,
+    radiusMm: 100,
+    halfDiameterMm: 16.85,
+  }),
 });
 
 const GREENHOUSE_ARCH = createSampleProject("arch", 22, {
   name: "Greenhouse arch",
   material: "Aluminum",
   outerDiameterMm: 20,
-  ...ARCH.buildShape({ span: 3000, rise: 900, halfDiameter: 10 }),
+  ...ARCH.buildShape({ spanMm: 3000, riseMm: 900, halfDiameterMm: 10 }),
 });
 
 export const GRAB_HANDLE = createSampleProject("handle", 45, {
@@ -93,7 +99,7 @@ export const GRAB_HANDLE = createSampleProject("handle", 45, {
   material: "Mild steel",
   outerDiameterMm: 38.1,
   wallMm: 2.413,
-  ...U_BEND.buildShape({ width: 619.125, height: 460, radius: 76.2, halfDiameter: 19.05 }),
+  ...U_BEND.buildShape({ widthMm: 619.125, heightMm: 460, radiusMm: 76.2, halfDiameterMm: 19.05 }),
 });
 
 export const SAMPLE_PROJECTS = [HANDRAIL, MAIN_HOOP, GATE_FRAME, GREENHOUSE_ARCH, GRAB_HANDLE];

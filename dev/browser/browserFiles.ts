@@ -1,5 +1,4 @@
-import type { ExportFile, FileService, PickedFile } from "../../src/api/fileService";
-import type { PrintService } from "../../src/api/services";
+import type { ExportFile, FileService, PickedFile, PrintService } from "../../src/api/services";
 
 /** A page cannot render a PDF, so its "PDF" holds the HTML, which `deliverFile` prints. */
 export const browserPrintService: PrintService = {

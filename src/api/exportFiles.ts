@@ -1,8 +1,7 @@
 import type { Message } from "../utils/message";
 import type { Database } from "./database/database";
 import { getReadableValues } from "./database/storedRecord";
-import type { ExportFile } from "./fileService";
-import type { PrintService } from "./services";
+import type { ExportFile, PrintService } from "./services";
 import { buildFabricationMap } from "../utils/pdf/buildFabricationMap";
 import { getPaper } from "../utils/pdf/paper";
 import type { Project } from "../utils/project/schema";

@@ -4,6 +4,7 @@ import { shallow } from "zustand/shallow";
 import type { NumberFieldDefinition } from "./numberField";
 import { useNameField, type NameField } from "./useNameField";
 import { useNumberForm, type NumberForm } from "./useNumberForm";
+import { getBendStart, type BendStart } from "../utils/bender/corrections";
 import {
   ARC_LENGTH_FACTOR_RULE,
   MARK_OFFSET_RULE,
@@ -23,7 +24,7 @@ type BenderNumbers = Omit<Bender, "id" | "name" | "markType">;
 
 export interface BenderChoices {
   markType: Bender["markType"];
-  bendStart: "before" | "after";
+  bendStart: BendStart;
 }
 
 export interface BenderForm extends BenderChoices {
@@ -58,7 +59,7 @@ export function useBenderForm(bender: Bender | null): BenderForm {
   const current = bender ?? NEUTRAL_CORRECTIONS;
   const initialChoices: BenderChoices = {
     markType: current.markType,
-    bendStart: current.markOffsetMm < 0 ? "before" : "after",
+    bendStart: getBendStart(current.markOffsetMm),
   };
   const [choices, setChoices] = useState(initialChoices);
   const numbers = useNumberForm(

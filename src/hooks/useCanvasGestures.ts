@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
+import type { StoreApi } from "zustand";
 
 import { createZoomController } from "./zoomController";
-import { FIT_ZOOM, panZoom, scaleZoom, type Zoom } from "../utils/drawing/zoom";
+import { panZoom, scaleZoom, type Zoom } from "../utils/drawing/zoom";
 import type { Point } from "../utils/geometry/point";
 
 const MAX_TAP_MOVEMENT = 12;
@@ -14,11 +15,10 @@ const FIT_DURATION_MS = 220;
  * which redraws at each zoom so that strokes and labels keep their size.
  */
 export function useCanvasGestures(onTap: (point: Point, zoom: Zoom) => void): {
-  zoom: Zoom;
+  zoomStore: StoreApi<Zoom>;
   gesture: ComposedGesture;
 } {
-  const [zoom, setZoom] = useState(FIT_ZOOM);
-  const [controller] = useState(() => createZoomController(setZoom));
+  const [controller] = useState(createZoomController);
   const fitDurationMs = useReducedMotion() ? 0 : FIT_DURATION_MS;
   useEffect(() => controller.stop, [controller]);
 
@@ -43,12 +43,12 @@ export function useCanvasGestures(onTap: (point: Point, zoom: Zoom) => void): {
     .runOnJS(true)
     .withTestId("canvas-tap")
     .maxDistance(MAX_TAP_MOVEMENT)
-    .onStart(({ x, y }) => onTap({ x, y }, zoom));
+    .onStart(({ x, y }) => onTap({ x, y }, controller.store.getState()));
 
   // The taps are simultaneous, since waiting for the double tap to fail would delay a selection.
   const gesture = Gesture.Race(
     Gesture.Simultaneous(pinch, pan),
     Gesture.Simultaneous(doubleTap, tap),
   );
-  return { zoom, gesture };
+  return { zoomStore: controller.store, gesture };
 }

@@ -10,12 +10,12 @@ interface DiscardGuard extends LeaveGuard {
 
 /** Asks before a form with unsaved text closes. Pair it with `DiscardDialog`. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const isSavedRef = useRef(false);
-  const guard = useLeaveGuard(isDirty, () => isSavedRef.current);
+  const isLeavingRef = useRef(false);
+  const guard = useLeaveGuard(isDirty, () => isLeavingRef.current);
 
   function leaveWithoutAsking(navigate: () => void): void {
-    if (isSavedRef.current) return;
-    isSavedRef.current = true;
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
     navigate();
   }
 
@@ -23,7 +23,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     ...guard,
     leaveWithoutAsking,
     saveAndLeave(save, navigate) {
-      if (!isSavedRef.current && save()) leaveWithoutAsking(navigate);
+      if (!isLeavingRef.current && save()) leaveWithoutAsking(navigate);
     },
   };
 }

@@ -32,8 +32,6 @@ export interface KeypadController {
 
 export interface NumberForm<Name extends string, Output> {
   getField(name: Name): NumberFieldController;
-  /** Null while the field is empty or invalid. */
-  getValue(name: Name): number | null;
   activeName: Name | null;
   /** Null while no field is active. */
   keypad: KeypadController | null;
@@ -149,7 +147,7 @@ export function useNumberForm<const Fields extends Record<string, FormField>, Ou
 
   return {
     getField,
-    getValue: (name) => values[name] ?? null,
+
     activeName: focus.name,
     keypad: focus.name === null ? null : createKeypad(focus.name),
     output,

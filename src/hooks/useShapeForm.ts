@@ -20,6 +20,8 @@ interface ShapeForm {
   numbers: NumberForm<string, TemplateResult>;
   /** The last valid shape, which stays on the canvas while a value is being typed. */
   drawnResult: TemplateResult | null;
+  /** Returns the shape or, after showing what is missing, null. */
+  submit(): TemplateResult | null;
 }
 
 /** The fields of a template, plus the outer diameter when the shape needs one that is missing. */
@@ -57,5 +59,16 @@ export function useShapeForm(template: Template, details: ProjectDetails): Shape
     setLastValidResult(numbers.output);
   }
 
-  return { fieldNames, numbers, drawnResult: numbers.output ?? lastValidResult };
+  // The default diameter only lets the form open with a drawing. A wrong one resizes the part.
+  const [hasVisitedDiameter, setHasVisitedDiameter] = useState(false);
+  if (numbers.activeName === "outerDiameterMm" && !hasVisitedDiameter) setHasVisitedDiameter(true);
+
+  function submit(): TemplateResult | null {
+    const result = numbers.submit();
+    if (!result || !asksDiameter || hasVisitedDiameter) return result;
+    numbers.activateField("outerDiameterMm");
+    return null;
+  }
+
+  return { fieldNames, numbers, drawnResult: numbers.output ?? lastValidResult, submit };
 }

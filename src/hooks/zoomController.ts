@@ -1,13 +1,17 @@
+import { createStore, type StoreApi } from "zustand";
+
 import { FIT_ZOOM, interpolateToFit, type Zoom } from "../utils/drawing/zoom";
 
 interface ZoomController {
+  store: StoreApi<Zoom>;
   update(getNextZoom: (zoom: Zoom) => Zoom): void;
   animateToFit(durationMs: number): void;
   stop(): void;
 }
 
-/** Accumulates gesture events, and reports the zoom at most once a frame. */
-export function createZoomController(onChange: (zoom: Zoom) => void): ZoomController {
+/** Accumulates gesture events, and publishes the zoom at most once a frame. */
+export function createZoomController(): ZoomController {
+  const store = createStore(() => FIT_ZOOM);
   let zoom = FIT_ZOOM;
   let animation: { startZoom: Zoom; startMs: number; durationMs: number } | null = null;
   let frameId: number | null = null;
@@ -21,7 +25,7 @@ export function createZoomController(onChange: (zoom: Zoom) => void): ZoomContro
       zoom = interpolateToFit(animation.startZoom, easedProgress);
       if (progress < 1) requestFrame();
     }
-    onChange(zoom);
+    store.setState(zoom);
   }
 
   function requestFrame(): void {
@@ -29,6 +33,7 @@ export function createZoomController(onChange: (zoom: Zoom) => void): ZoomContro
   }
 
   return {
+    store,
     update(getNextZoom) {
       animation = null;
       zoom = getNextZoom(zoom);

@@ -14,7 +14,13 @@ import {
   pressKeys,
 } from "../support/userActions";
 
-test("check 1: the first launch shows an empty list and makes no network request", async () => {
+const { fetch, XMLHttpRequest, WebSocket } = globalThis;
+
+afterEach(() => {
+  Object.assign(globalThis, { fetch, XMLHttpRequest, WebSocket });
+});
+
+test("the first launch shows an empty list and makes no network request", async () => {
   const openConnection = jest.fn();
   Object.assign(globalThis, {
     fetch: openConnection,
@@ -29,7 +35,7 @@ test("check 1: the first launch shows an empty list and makes no network request
   expect(openConnection).not.toHaveBeenCalled();
 });
 
-test("check 2: the arc, developed and blank lengths follow the entered segments", async () => {
+test("the arc, developed and blank lengths follow the entered segments", async () => {
   await renderApp();
   await pressButton("New project");
   await enterText("Name", "Frame A");
@@ -53,7 +59,7 @@ test("check 2: the arc, developed and blank lengths follow the entered segments"
   expect(screen.getByText("757.1 mm")).toBeOnTheScreen();
 });
 
-test("check 3: Marks gives the start, center and end of the bend", async () => {
+test("Marks gives the start, center and end of the bend", async () => {
   await renderEditor(buildElbowProject());
 
   await pressButton("Marks");
@@ -63,7 +69,7 @@ test("check 3: Marks gives the start, center and end of the bend", async () => {
   ).toHaveTextContent(/250\.0\s*328\.5\s*407\.1$/);
 });
 
-test("check 4: switching to inches and back causes no drift", async () => {
+test("switching to inches and back causes no drift", async () => {
   const project = buildElbowProject();
   const device = await renderApp({ projects: [project] });
 
@@ -80,7 +86,7 @@ test("check 4: switching to inches and back causes no drift", async () => {
   expect(device.listStoredProjects()).toEqual([project]);
 });
 
-test("check 5: Undo restores a deleted segment and Redo deletes it again", async () => {
+test("Undo restores a deleted segment and Redo deletes it again", async () => {
   await renderEditor(buildElbowProject());
   await openSegment(2);
   await pressButton("Delete segment");
@@ -96,7 +102,7 @@ test("check 5: Undo restores a deleted segment and Redo deletes it again", async
   expect(listSegmentLabels()).toEqual(["Straight, length 200.0 mm", "Straight, length 300.0 mm"]);
 });
 
-test("check 6: the angles 0 and 200 show an inline error and leave the totals unchanged", async () => {
+test("the angles 0 and 200 show an inline error and leave the totals unchanged", async () => {
   await renderEditor(buildElbowProject());
   await openSegment(2);
 
@@ -110,7 +116,7 @@ test("check 6: the angles 0 and 200 show an inline error and leave the totals un
   }
 });
 
-test("check 7: a tap on the counterclockwise arc highlights its row", async () => {
+test("a tap on the counterclockwise arc highlights its row", async () => {
   await renderEditor(buildElbowProject());
   await layOutCanvases();
 
@@ -124,7 +130,7 @@ test("check 7: a tap on the counterclockwise arc highlights its row", async () =
   expect(end.x).toBeGreaterThan(start.x);
 });
 
-test("check 8: an edit survives a force-close one second later", async () => {
+test("an edit survives a force-close one second later", async () => {
   const device = await renderEditor(buildElbowProject());
   await openSegment(1);
   await pressKeys("250");

@@ -12,7 +12,7 @@ import { chooseProjectAction, listProjectNames, searchProjects } from "../suppor
 import { renderApp, renderEditor } from "../support/renderApp";
 import { chooseOption, openTab, pressButton } from "../support/userActions";
 
-test("check 9: a search for “copy” finds only the duplicate, which has its own ids", async () => {
+test("a search for “copy” finds only the duplicate, which has its own ids", async () => {
   const device = await renderApp({ projects: [buildElbowProject({ name: "Frame A" })] });
 
   await chooseProjectAction("Frame A", "Duplicate");
@@ -24,7 +24,7 @@ test("check 9: a search for “copy” finds only the duplicate, which has its o
   expect(new Set(records.map(({ id }) => id)).size).toBe(8);
 });
 
-test("check 10: the PDF holds the schematic, segments, marks, totals and disclaimer", async () => {
+test("the PDF holds the schematic, segments, marks, totals and disclaimer", async () => {
   const device = await renderEditor(buildElbowProject());
 
   await pressButton("Export");
@@ -40,7 +40,7 @@ test("check 10: the PDF holds the schematic, segments, marks, totals and disclai
   expect(text).toContain("Results use the pipe centerline only.");
 });
 
-test("check 11: Replace all restores three deleted projects from a backup", async () => {
+test("Replace all restores three deleted projects from a backup", async () => {
   const projects = [
     buildElbowProject({ name: "Elbow" }),
     buildProject({ name: "Rail", segments: [buildStraight(1200)] }),
@@ -66,7 +66,7 @@ test("check 11: Replace all restores three deleted projects from a backup", asyn
   expect(device.listStoredProjects()).toEqual(projects);
 });
 
-test("check 12: a plain text file is not recognised and changes nothing", async () => {
+test("a plain text file is not recognised and changes nothing", async () => {
   const project = buildElbowProject();
   const device = await renderApp({ projects: [project] });
 

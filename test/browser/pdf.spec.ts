@@ -13,6 +13,8 @@ import {
 } from "../../dev/sampleLibrary";
 import { buildElbowProject } from "../builders/project";
 
+const MARK_ROW = /B\d+ Left/g;
+const SEGMENT_ROW = /\d+ (Straight|Bend \d+,)/g;
 const DISCLAIMER =
   "Results use the pipe centerline only. Check springback, tooling and machine calibration";
 
@@ -29,8 +31,9 @@ async function exportPdf(page, project, settings = {}) {
   };
 }
 
-function expectCompletePages(pages) {
+function expectCompletePages(pages, expectedName) {
   pages.forEach((text, index) => {
+    expect(text).toContain(expectedName);
     expect(text).toContain(`Page ${index + 1} of ${pages.length}`);
     expect(text).toContain(DISCLAIMER);
   });
@@ -81,6 +84,31 @@ test("a bend that is not of the die's radius is flagged", async ({ page }) => {
   expect(pages[0]).toContain("the radius is not the die’s 100.0 mm");
 });
 
+test("a warning is announced beside the length to cut", async ({ page }) => {
+  const { pages } = await exportPdf(page, {
+    ...HANDRAIL,
+    outerDiameterMm: 30,
+    bender: SHOP_BENDER,
+  });
+
+  expect(pages[0]).toContain("(!) Read the warnings, then cut blank to");
+});
+
+test("a change of direction has the cue to roll the tube", async ({ page }) => {
+  const { pages } = await exportPdf(page, HANDRAIL);
+
+  expect(pages[0]).toContain("Roll the tube over 180° first. B2 Right");
+});
+
+test("a hand bender's mark names its graduation", async ({ page }) => {
+  const { pages } = await exportPdf(page, {
+    ...HANDRAIL,
+    bender: { ...SHOP_BENDER, markType: "apex" },
+  });
+
+  expect(pages[0]).toContain("Line up this mark with 45° on the scale. B1");
+});
+
 for (const [units, paperName] of [
   ["mm", "A4"],
   ["in", "letter"],
@@ -98,19 +126,28 @@ for (const [units, paperName] of [
       segments: createSpiralSegments(segmentCount),
     });
 
-    test(`${segmentCount} segments with the longest texts paginate cleanly on ${paperName}`, async ({
-      page,
-    }) => {
-      const { pages } = await exportPdf(page, project, { units });
+    test.describe(`${segmentCount} segments with the longest texts on ${paperName}`, () => {
+      test("each page has the name, its number and the disclaimer", async ({ page }) => {
+        const { pages } = await exportPdf(page, project, { units });
 
-      expectCompletePages(pages);
-      for (const text of pages) {
-        expect(text).toContain("Warehouse mezzanine");
-        expect(/B\d+ Left/.test(text)).toBe(text.includes("Bend Direction Angle"));
-        expect(/\d+ (Straight|Bend \d+,)/.test(text)).toBe(text.includes("No. Type"));
-      }
-      expect(pages.join().match(/B\d+ Left/g)).toHaveLength(Math.floor(segmentCount / 2));
-      expect(pages.join().match(/\d+ (Straight|Bend \d+,)/g)).toHaveLength(segmentCount);
+        expectCompletePages(pages, "Warehouse mezzanine");
+      });
+
+      test("each page repeats the headings of its tables", async ({ page }) => {
+        const { pages } = await exportPdf(page, project, { units });
+
+        for (const text of pages) {
+          expect(text.includes("Bend Direction Angle")).toBe(text.match(MARK_ROW) !== null);
+          expect(text.includes("No. Type")).toBe(text.match(SEGMENT_ROW) !== null);
+        }
+      });
+
+      test("no row is lost", async ({ page }) => {
+        const { pages } = await exportPdf(page, project, { units });
+
+        expect(pages.join().match(MARK_ROW)).toHaveLength(Math.floor(segmentCount / 2));
+        expect(pages.join().match(SEGMENT_ROW)).toHaveLength(segmentCount);
+      });
     });
   }
 
@@ -122,7 +159,7 @@ for (const [units, paperName] of [
       name: "W".repeat(80),
       material: "Ж".repeat(40),
       markOrigin: "middle",
-      bender: SHOP_BENDER,
+      bender: { ...SHOP_BENDER, markType: "apex" },
     };
 
     const { pages } = await exportPdf(page, project, { units });
@@ -138,7 +175,7 @@ for (const [description, notes] of [
   test(`notes of ${description} overflow no page`, async ({ page }) => {
     const { pages } = await exportPdf(page, buildElbowProject({ notes }));
 
-    expectCompletePages(pages);
+    expectCompletePages(pages, "Frame A");
   });
 }
 

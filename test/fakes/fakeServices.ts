@@ -1,6 +1,11 @@
 import type { Database } from "../../src/api/database/database";
-import type { FileService } from "../../src/api/fileService";
-import type { HapticsService, PrintService, Services, SystemService } from "../../src/api/services";
+import type {
+  FileService,
+  HapticsService,
+  PrintService,
+  Services,
+  SystemService,
+} from "../../src/api/services";
 import { generateTestId } from "../builders/project";
 
 interface FakeSystemService extends SystemService {

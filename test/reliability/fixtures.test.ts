@@ -1,12 +1,13 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { parseFileBytes, unwrapResult } from "./fileTransfer";
+import { parseFileBytes } from "./fileTransfer";
 import { FIXTURE_FILE_NAMES, readFixture } from "./readFixture";
 import type { SqlDatabase } from "../../src/api/database/sqlDatabase";
 import { computeLayout } from "../../src/utils/geometry/computeLayout";
 import { SCHEMA_VERSION } from "../../src/utils/project/schema";
 import { parseImportFile } from "../../src/utils/serialization/parseImportFile";
+import { unwrapValue } from "../builders/unwrap";
 import { V1_LIBRARY, V1_PROJECT } from "../fixtures/v1/expectedLibrary";
 import {
   createTestDatabase,
@@ -25,13 +26,13 @@ function readUserVersion(sql: SqlDatabase): number {
 
 describe("version 1", () => {
   it("reads the project file", () => {
-    expect(unwrapResult(parseFileBytes(readFixture(1, "project.json")))).toEqual({
+    expect(unwrapValue(parseFileBytes(readFixture(1, "project.json")))).toEqual({
       projects: [V1_PROJECT],
     });
   });
 
   it("reads the backup", () => {
-    expect(unwrapResult(parseFileBytes(readFixture(1, "backup.json")))).toEqual({
+    expect(unwrapValue(parseFileBytes(readFixture(1, "backup.json")))).toEqual({
       ...V1_LIBRARY,
       exportedAt: "2027-01-09T12:00:00.000Z",
     });
@@ -77,7 +78,7 @@ describe("fixture coverage", () => {
   // An older app drops unknown keys, so a new field needs a new schema version.
   it("has every current field in the latest backup", () => {
     const bytes = readFixture(SCHEMA_VERSION, "backup.json");
-    expect(JSON.parse(bytes.toString())).toMatchObject(unwrapResult(parseFileBytes(bytes)));
+    expect(JSON.parse(bytes.toString())).toMatchObject(unwrapValue(parseFileBytes(bytes)));
   });
 });
 
@@ -89,14 +90,14 @@ describe("docs/file-formats.md", () => {
   );
 
   it("has a project example with the stated blank length", () => {
-    const { projects } = unwrapResult(parseImportFile(projectExample));
+    const { projects } = unwrapValue(parseImportFile(projectExample));
     expect(projects.map((project) => computeLayout(project).blankMm)).toEqual([
       expect.closeTo(757.08),
     ]);
   });
 
   it("has a backup example that imports", () => {
-    expect(unwrapResult(parseImportFile(backupExample))).toMatchObject({
+    expect(unwrapValue(parseImportFile(backupExample))).toMatchObject({
       settings: { units: "in" },
       benders: [{ name: "Shop bender" }],
     });

@@ -12,10 +12,10 @@ import { useLengthFormat } from "../../../src/hooks/useAppStores";
 import { useDiscardGuard } from "../../../src/hooks/useDiscardGuard";
 import { useEditor, useEditorActions } from "../../../src/hooks/useEditor";
 import { useProjectForm } from "../../../src/hooks/useProjectForm";
+import { formatDieRadius } from "../../../src/utils/bender/describeBender";
 import { matchesDieRadius } from "../../../src/utils/bender/dieMatch";
 import type { ProjectDetails } from "../../../src/utils/project/createProject";
 import { setAllRadii } from "../../../src/utils/project/partEdits";
-import { formatLengthWithUnit } from "../../../src/utils/units/formatLength";
 
 export default function ProjectDetailsScreen(): ReactNode {
   const format = useLengthFormat();
@@ -47,7 +47,7 @@ export default function ProjectDetailsScreen(): ReactNode {
 
   const radiusOffer = hasOtherRadius && (
     <ListRow
-      title={`Set all bends to ${formatLengthWithUnit(bender.radiusMm, format)}`}
+      title={`Set all bends to ${formatDieRadius(bender, format)}`}
       detail="Only bends of the die’s radius are corrected"
       icon="radius-outline"
       accessory="checkbox"

@@ -5,7 +5,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import type { ExportFile } from "../fileService";
+import type { ExportFile } from "../services";
 import { createFileService } from "./fileService";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

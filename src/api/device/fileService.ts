@@ -3,7 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import type { ExportFile, FileService, PickedFile } from "../fileService";
+import type { ExportFile, FileService, PickedFile } from "../services";
 
 const IOS_TYPE_IDENTIFIERS: Record<ExportFile["mimeType"], string> = {
   "application/pdf": "com.adobe.pdf",

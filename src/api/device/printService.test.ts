@@ -16,15 +16,21 @@ describe("renderPdf", () => {
     jest.mocked(printToFileAsync).mockResolvedValue({ uri: temporaryFile.uri, numberOfPages: 1 });
   });
 
-  it("passes the paper and a text zoom that ignores the system font size", async () => {
+  it("passes the HTML with its paper", async () => {
     await printService.renderPdf(HTML, A4);
-    expect(printToFileAsync).toHaveBeenLastCalledWith({
-      html: HTML,
-      width: 595,
-      height: 842,
-      margins: { top: 36, right: 36, bottom: 36, left: 36 },
-      textZoom: 100,
-    });
+    expect(printToFileAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        html: HTML,
+        width: 595,
+        height: 842,
+        margins: { top: 36, right: 36, bottom: 36, left: 36 },
+      }),
+    );
+  });
+
+  it("ignores the system font size", async () => {
+    await printService.renderPdf(HTML, A4);
+    expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
   });
 
   it("returns the bytes of the printed file", async () => {

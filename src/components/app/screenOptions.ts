@@ -1,5 +1,9 @@
-/** Every screen draws its own header. */
-export const STACK_OPTIONS = { headerShown: false } as const;
+export const STACK_OPTIONS = {
+  // Every screen draws its own header.
+  headerShown: false,
+  // On iOS 26, a one-finger drag on a drawing would otherwise go back.
+  fullScreenGestureEnabled: false,
+} as const;
 
 export const FORM_OPTIONS = {
   presentation: "fullScreenModal",

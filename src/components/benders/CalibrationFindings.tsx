@@ -2,7 +2,11 @@ import type { ReactNode } from "react";
 
 import { MarkOffsetPicture } from "./MarkOffsetPicture";
 import { useLengthFormat } from "../../hooks/useAppStores";
-import { computeBendToDeg } from "../../utils/bender/corrections";
+import {
+  computeBendToDeg,
+  computeRightAngleStretchMm,
+  getBendStart,
+} from "../../utils/bender/corrections";
 import type { Bender } from "../../utils/bender/schema";
 import { formatAngle } from "../../utils/units/formatAngle";
 import { formatLength, formatLengthWithUnit } from "../../utils/units/formatLength";
@@ -15,9 +19,9 @@ import { ValueRow } from "../ui/ValueRow";
 /** What the test bend showed, before it is saved. */
 export function CalibrationFindings({ bender }: { bender: Omit<Bender, "id"> }): ReactNode {
   const format = useLengthFormat();
-  const { markType, markOffsetMm, arcLengthFactor, radiusMm } = bender;
-  const bendStart = markOffsetMm < 0 ? "before" : "after";
-  const gainMm = ((1 - arcLengthFactor) * radiusMm * Math.PI) / 2;
+  const { markType, markOffsetMm, arcLengthFactor } = bender;
+  const bendStart = getBendStart(markOffsetMm);
+  const stretchMm = computeRightAngleStretchMm(bender);
   const bendToDeg = computeBendToDeg(bender, 90);
   return (
     <>
@@ -34,7 +38,7 @@ export function CalibrationFindings({ bender }: { bender: Omit<Bender, "id"> }):
         />
         <ValueRow
           title="Stretch factor"
-          detail={`A 90° bend uses ${formatLengthWithUnit(Math.abs(gainMm), format)} ${gainMm < 0 ? "more" : "less"} tube than its arc`}
+          detail={`A 90° bend uses ${formatLengthWithUnit(Math.abs(stretchMm), format)} ${stretchMm < 0 ? "more" : "less"} tube than its arc`}
           value={formatDecimal(arcLengthFactor, 4)}
         />
         <ValueRow

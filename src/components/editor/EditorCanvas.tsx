@@ -18,6 +18,9 @@ import { SPACING } from "../theme/tokens";
 import { TYPOGRAPHY } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 
+/** Each label is a native view that a pinch updates on every frame. The rest return on zoom. */
+const MAX_LABEL_COUNT = 17;
+
 export function EditorCanvas(): ReactNode {
   const { haptics } = useServices();
   const format = useLengthFormat();
@@ -55,6 +58,7 @@ export function EditorCanvas(): ReactNode {
             size={size}
             format={format}
             showsSegmentNumbers
+            maxLabelCount={MAX_LABEL_COUNT}
             showsOverallSize={!isCompact}
             controlsSize={HISTORY_CONTROLS_SIZE}
             captionHeight={captions.length * TYPOGRAPHY.captionStrong.lineHeight}

@@ -3,14 +3,11 @@ import type { ReactNode } from "react";
 import { BendEditor } from "./BendEditor";
 import { StraightEditor } from "./StraightEditor";
 import { useBackButton } from "../../hooks/useBackButton";
-import { useEditor, useEditorActions } from "../../hooks/useEditor";
-import { findSegmentIndex } from "../../utils/editor/segmentEdits";
+import { useEditor, useEditorActions, useSelectedIndex } from "../../hooks/useEditor";
 import { Sheet } from "../ui/Sheet";
 
 function SelectedSegmentForm(): ReactNode {
-  const index = useEditor(({ project, session }) =>
-    findSegmentIndex(project, session.selectedSegmentId),
-  );
+  const index = useSelectedIndex() ?? -1;
   const segment = useEditor((state) => state.project.segments[index]);
   const layout = useEditor((state) => state.layout.segments[index]);
   // Another segment, Undo and Redo each start a new draft.

@@ -5,6 +5,7 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
+import type { SharedValue } from "react-native-reanimated";
 import { useShallow } from "zustand/react/shallow";
 
 import { SegmentMenu } from "./SegmentMenu";
@@ -12,13 +13,20 @@ import { SegmentRow } from "./SegmentRow";
 import { useEditor, useEditorActions, useSelectedIndex } from "../../hooks/useEditor";
 import { useScrollToIndex } from "../../hooks/useScrollToIndex";
 import { useServices } from "../../hooks/useServices";
+import { TOUCH_TARGET } from "../theme/tokens";
 import { EmptyState } from "../ui/EmptyState";
+
+/** Only here does the drag gesture compete with scrolling. */
+const HANDLE_COLUMN = { right: 0, width: TOUCH_TARGET };
+
+type DragState = Record<"touchTranslate" | "activeIndexAnim", SharedValue<number>>;
 
 export const SegmentList = memo(function SegmentList(): ReactNode {
   const { haptics } = useServices();
   const { moveSegment } = useEditorActions();
   const segmentIds = useEditor(useShallow((state) => state.project.segments.map(({ id }) => id)));
   const listRef = useRef<FlatList<string>>(null);
+  const dragStateRef = useRef<DragState>(null);
   const scrollHandlers = useScrollToIndex(listRef, useSelectedIndex());
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
 
@@ -34,7 +42,14 @@ export const SegmentList = memo(function SegmentList(): ReactNode {
     [],
   );
 
+  // The library resets its drag state only when the order changes. Without the two resets below,
+  // an earlier swipe offsets the next drag, and a tap on a handle leaves the row grabbed.
+  function handleDragBegin(): void {
+    dragStateRef.current?.touchTranslate.set(0);
+  }
+
   function handleDragEnd({ from, to }: DragEndParams<string>): void {
+    if (from === to) return dragStateRef.current?.activeIndexAnim.set(-1);
     moveSegment(from, to);
     haptics.playTap();
   }
@@ -55,7 +70,13 @@ export const SegmentList = memo(function SegmentList(): ReactNode {
         data={segmentIds}
         keyExtractor={String}
         renderItem={renderRow}
+        onAnimValInit={(dragState) => {
+          dragStateRef.current = dragState;
+        }}
+        onDragBegin={handleDragBegin}
         onDragEnd={handleDragEnd}
+        dragHitSlop={HANDLE_COLUMN}
+        keyboardShouldPersistTaps="always"
         {...scrollHandlers}
         windowSize={5}
         containerStyle={styles.list}

@@ -69,7 +69,7 @@ export function Keypad({ field, isLastField, goToNext, finish }: KeypadControlle
           </View>
         ))}
       </View>
-      {sideKey && <Key definition={sideKey} onAction={runAction} />}{" "}
+      {sideKey && <Key definition={sideKey} onAction={runAction} />}
     </View>
   );
 }

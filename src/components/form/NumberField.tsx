@@ -33,9 +33,13 @@ export function NumberField({ field, isNarrow }: Props): ReactNode {
     const input = inputRef.current;
     // Android leaves the keyboard of a text field open when the focus moves here.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    input?.focus();
     return () => input?.blur();
   }, [isActive]);
+
+  // After every render, since an invalid value stays active although another field took the focus.
+  useEffect(() => {
+    if (isActive) inputRef.current?.focus();
+  });
 
   return (
     <FieldFrame label={label} isActive={isActive} hasError={error !== null} isNarrow={isNarrow}>

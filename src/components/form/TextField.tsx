@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { FieldFrame, INPUT_STYLE } from "./FieldFrame";
+import { truncateText } from "../../utils/text";
 import { useColors } from "../theme/theme";
 import { SPACING } from "../theme/tokens";
 import { MAX_FONT_SCALE, TYPOGRAPHY } from "../theme/typography";
@@ -19,12 +20,14 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   error = null,
+  maxLength,
+  onChangeText,
   onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const { value, maxLength, multiline } = inputProps;
+  const { value, multiline } = inputProps;
 
   function handleFocus(): void {
     setIsFocused(true);
@@ -39,6 +42,9 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
+
+          // The native `maxLength` counts UTF-16 units, where the schema counts code points.
+          onChangeText={(text) => onChangeText?.(truncateText(text, maxLength))}
           onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={[
@@ -51,7 +57,7 @@ export function TextField({
         />
       </FieldFrame>
       {error !== null && <InlineMessage tone="error" text={error} />}
-      {isFocused && value.length >= maxLength && (
+      {isFocused && Array.from(value).length >= maxLength && (
         <InlineMessage tone="info" text={`The limit is ${maxLength} characters.`} />
       )}
     </View>

@@ -29,7 +29,7 @@ interface Props {
 
 /** The size form of every shape template. */
 export function ShapeForm({ template, details, onBack, onCreate }: Props): ReactNode {
-  const { fieldNames, numbers, drawnResult } = useShapeForm(template, details);
+  const { fieldNames, numbers, drawnResult, submit } = useShapeForm(template, details);
   const fields = fieldNames.map(numbers.getField);
   const firstRowLength =
     fields.length > MAX_FIELDS_PER_ROW ? Math.ceil(fields.length / 2) : fields.length;
@@ -37,8 +37,8 @@ export function ShapeForm({ template, details, onBack, onCreate }: Props): React
   const isButtonInHeader = useWindowClass().isShort && numbers.keypad !== null;
   useBackButton(onBack);
 
-  function submit(): void {
-    const result = numbers.submit();
+  function createProject(): void {
+    const result = submit();
     if (result) onCreate(result.part);
   }
 
@@ -53,7 +53,7 @@ export function ShapeForm({ template, details, onBack, onCreate }: Props): React
           <ActionButton
             label="Create project"
             size="small"
-            onPress={submit}
+            onPress={createProject}
             style={styles.headerButton}
           />
         )}
@@ -61,6 +61,7 @@ export function ShapeForm({ template, details, onBack, onCreate }: Props): React
       <ShapeCanvas template={template} result={drawnResult} activeFieldName={numbers.activeName} />
       <ShapeSummary
         result={numbers.output}
+        asksDiameter={numbers.activeName === "outerDiameterMm"}
         error={fields.find((field) => field.error !== null)?.error ?? null}
       />
     </>
@@ -81,7 +82,7 @@ export function ShapeForm({ template, details, onBack, onCreate }: Props): React
         <ActionButton
           label="Create project"
           icon="check"
-          onPress={submit}
+          onPress={createProject}
           style={styles.sheetButton}
         />
       )}

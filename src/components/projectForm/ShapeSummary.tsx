@@ -14,7 +14,7 @@ import { InlineMessage } from "../ui/InlineMessage";
 /** The number of bends or, where the template derives it, the radius. */
 function describeBends({ layout, values }: TemplateResult, format: LengthFormat): string {
   const bend = layout.segments.find((segment) => segment.type === "bend");
-  if (bend && values.radius === undefined) {
+  if (bend && values.radiusMm === undefined) {
     return `Radius ${formatLengthWithUnit(bend.radiusMm, format)}`;
   }
   return formatCount(layout.marks.length, "bend");
@@ -24,9 +24,11 @@ function describeBends({ layout, values }: TemplateResult, format: LengthFormat)
 export function ShapeSummary({
   result,
   error,
+  asksDiameter,
 }: {
   result: TemplateResult | null;
   error: string | null;
+  asksDiameter: boolean;
 }): ReactNode {
   const format = useLengthFormat();
   return (
@@ -34,11 +36,16 @@ export function ShapeSummary({
       {error !== null && <InlineMessage tone="error" text={error} />}
       {result && (
         <View accessible style={styles.row}>
-          <AppText
-            variant="secondary"
-            color="onSurfaceVariant"
-            style={styles.label}
-          >{`${describeBends(result, format)} · blank length`}</AppText>
+          <View style={styles.label}>
+            {asksDiameter ? (
+              <InlineMessage tone="warning" text="Check your tube’s diameter" />
+            ) : (
+              <AppText
+                variant="secondary"
+                color="onSurfaceVariant"
+              >{`${describeBends(result, format)} · blank length`}</AppText>
+            )}
+          </View>
           <BlankLength layout={result.layout} fontSize={26} />
         </View>
       )}

@@ -11,12 +11,13 @@ import {
 import { getCanvasPalette } from "../theme/colors";
 import { useColors } from "../theme/theme";
 
+/** On iOS a reused view keeps a rotation or dashes that are no longer set, so both are in its key. */
 function renderShape(shape: Shape, index: number, palette: Palette): ReactNode {
   if (shape.kind === "text") {
     // A `fontFamily` would make Android look up font assets while it draws.
     return (
       <Text
-        key={index}
+        key={`${index}:${shape.rotationDeg}`}
         {...getTextPlacement(shape)}
         fill={palette[shape.fill]}
         fontSize={shape.fontSize}
@@ -30,7 +31,7 @@ function renderShape(shape: Shape, index: number, palette: Palette): ReactNode {
   if (shape.data === "") return null;
   return (
     <Path
-      key={index}
+      key={`${index}:${shape.dashArray}`}
       d={shape.data}
       fill={shape.fill ? palette[shape.fill] : "none"}
       stroke={shape.stroke && palette[shape.stroke]}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { useStore, type StoreApi } from "zustand";
 
 import { DrawingView } from "./DrawingView";
 import { useCanvasGestures } from "../../hooks/useCanvasGestures";
@@ -10,7 +11,20 @@ import {
   fitSchematic,
   type SchematicOptions,
 } from "../../utils/drawing/schematic";
-import { applyZoom } from "../../utils/drawing/zoom";
+import type { Viewport } from "../../utils/drawing/viewport";
+import { applyZoom, type Zoom } from "../../utils/drawing/zoom";
+
+interface ZoomedDrawingProps {
+  options: SchematicOptions;
+  fittedViewport: Viewport;
+  zoomStore: StoreApi<Zoom>;
+}
+
+/** The only component that renders on each frame of a gesture. */
+function ZoomedDrawing({ options, fittedViewport, zoomStore }: ZoomedDrawingProps): ReactNode {
+  const viewport = applyZoom(fittedViewport, useStore(zoomStore));
+  return <DrawingView drawing={buildSchematic(options, viewport)} />;
+}
 
 interface Props extends SchematicOptions {
   /** Gets null for a tap away from the tube. */
@@ -22,14 +36,14 @@ export const ZoomableSchematic = memo(function ZoomableSchematic({
   ...options
 }: Props): ReactNode {
   const fittedViewport = fitSchematic(options);
-  const { zoom, gesture } = useCanvasGestures((tap, tapZoom) => {
-    const viewport = applyZoom(fittedViewport, tapZoom);
+  const { zoomStore, gesture } = useCanvasGestures((tap, zoom) => {
+    const viewport = applyZoom(fittedViewport, zoom);
     onTapSegment?.(findTappedSegmentIndex({ ...options, viewport }, tap));
   });
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <DrawingView drawing={buildSchematic(options, applyZoom(fittedViewport, zoom))} />
+        <ZoomedDrawing options={options} fittedViewport={fittedViewport} zoomStore={zoomStore} />
       </View>
     </GestureDetector>
   );

@@ -4,7 +4,7 @@ import { useLengthFormat } from "../../hooks/useAppStores";
 import { getBoundsSize } from "../../utils/geometry/bounds";
 import { findEndGapMm } from "../../utils/geometry/endGap";
 import type { BendPlan } from "../../utils/marks/bendPlan";
-import { getSizeReferenceLabel } from "../../utils/project/describeSize";
+import { getEndGapLabel, getSizeReferenceLabel } from "../../utils/project/describeSize";
 import { formatLength } from "../../utils/units/formatLength";
 import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
@@ -37,7 +37,7 @@ export function FinishInstructions({
         <Card>
           <LengthRow title="Width" lengthMm={widthMm} />
           <LengthRow title="Height" lengthMm={heightMm} />
-          {endGapMm !== null && <LengthRow title="End gap" lengthMm={endGapMm} />}
+          {endGapMm !== null && <LengthRow title={getEndGapLabel(layout)} lengthMm={endGapMm} />}
         </Card>
       </Section>
     </>

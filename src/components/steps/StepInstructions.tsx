@@ -54,8 +54,13 @@ export function StepInstructions({ plan, workStep }: Props): ReactNode {
         )}
       </View>
       {renderInstructions({ plan, workStep })}
+      {bender && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {describeCorrections(bender)}
+        </AppText>
+      )}
       <AppText variant="caption" color="onSurfaceVariant">
-        {bender ? describeCorrections(bender) : DISCLAIMER}
+        {DISCLAIMER}
       </AppText>
     </ScrollView>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { StepCanvas } from "./StepCanvas";
 import { StepInstructions } from "./StepInstructions";
 import { goBack } from "../../hooks/goBack";
+import { useBackButton } from "../../hooks/useBackButton";
 import type { BendPlan } from "../../utils/marks/bendPlan";
 import { getWorkStepTitle, listWorkSteps } from "../../utils/marks/workSteps";
 import { ActionBar } from "../ui/ActionBar";
@@ -13,6 +14,8 @@ import { StepHeader } from "../ui/StepHeader";
 
 export function StepView({ plan }: { plan: BendPlan }): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
+  const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
+  useBackButton(showPreviousStep, stepIndex > 0);
   const workSteps = listWorkSteps(plan);
   const [workStep, nextStep] = workSteps.slice(stepIndex);
   if (!workStep) return null;
@@ -33,7 +36,7 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
           tone="tonal"
           size="large"
           isDisabled={stepIndex === 0}
-          onPress={() => setStepIndex(stepIndex - 1)}
+          onPress={showPreviousStep}
           style={styles.backButton}
         />
         {nextStep ? (

@@ -1,11 +1,14 @@
 import { useEffect, type ReactNode } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 
 import { ActionButton, type ButtonTone } from "./ActionButton";
 import { AppText } from "./AppText";
+import { useModalOverlay } from "./OverlayHost";
 import { useColors } from "../theme/theme";
 import { RADII, SPACING } from "../theme/tokens";
+
+const MAX_WIDTH = 400;
 
 interface Props {
   title: string;
@@ -26,7 +29,14 @@ export function DialogPanel({
   dismissLabel = "Cancel",
   onDismiss,
 }: Props): ReactNode {
-  const backgroundColor = useColors().surface;
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper splits this style across two nested views, which would compound percentages.
+  const panelStyle = {
+    width: Math.min(0.88 * width, MAX_WIDTH),
+    maxHeight: 0.86 * height,
+    backgroundColor: useColors().surface,
+  };
+  useModalOverlay();
   const hasField = field !== undefined;
   const isSingleRow = actions.length === 1;
 
@@ -35,7 +45,7 @@ export function DialogPanel({
       visible
       onDismiss={onDismiss}
       style={hasField && styles.topAligned}
-      contentContainerStyle={[styles.dialog, { backgroundColor }]}
+      contentContainerStyle={[styles.dialog, panelStyle]}
     >
       <ScrollView
         role="alertdialog"
@@ -79,9 +89,7 @@ const styles = StyleSheet.create({
   topAligned: { justifyContent: "flex-start", paddingTop: SPACING.xl },
   dialog: {
     alignSelf: "center",
-    width: "88%",
-    maxWidth: 400,
-    maxHeight: "92%",
+
     borderRadius: RADII.sheet,
   },
   content: { gap: SPACING.md, padding: 20 },

@@ -17,10 +17,12 @@ export function AppText({
   ...textProps
 }: Props): ReactNode {
   const colors = useColors();
+  // With a fixed line height, iOS can find that no size fits and shrink the text to 4 pt.
+  const fittingStyle = textProps.adjustsFontSizeToFit && { lineHeight: undefined };
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
+      style={[TYPOGRAPHY[variant], { color: colors[color] }, style, fittingStyle]}
       {...textProps}
     />
   );

@@ -8,13 +8,11 @@ import { createStyleHook } from "../theme/theme";
 import { SPACING, TOUCH_TARGET } from "../theme/tokens";
 
 const HEIGHT = 36;
-/** Android clips a hit area to the parent, so a row of chips needs this vertical padding. */
+/** Extends a chip to a full touch target. A row of chips leaves this much room above and below. */
 export const CHIP_HIT_SLOP = (TOUCH_TARGET - HEIGHT) / 2;
 
 interface Props {
   label: string;
-  /** Spoken instead of `label`. */
-  accessibilityLabel?: string;
   isSelected?: boolean;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
@@ -24,7 +22,7 @@ interface Props {
 
 export function Chip({
   label,
-  accessibilityLabel = label,
+
   isSelected,
   leadingIcon,
   trailingIcon,
@@ -35,7 +33,7 @@ export function Chip({
   const color = isSelected ? "primary" : "onSurface";
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={label}
       aria-selected={isSelected}
       hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP, left: 2, right: 2 }}
       onPress={() => onPress()}

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { IconButton } from "react-native-paper";
 
 import { AppIcon, type IconName } from "./AppIcon";
-import { Touchable } from "./Touchable";
 import type { ColorName } from "../theme/colors";
 import { TOUCH_TARGET } from "../theme/tokens";
 
@@ -16,17 +16,16 @@ interface Props {
 
 export function IconAction({ icon, label, onPress, color, isDisabled }: Props): ReactNode {
   return (
-    <Touchable label={label} onPress={() => onPress()} disabled={isDisabled} style={styles.button}>
-      <AppIcon name={icon} color={color} />
-    </Touchable>
+    <IconButton
+      icon={() => <AppIcon name={icon} color={color} />}
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: TOUCH_TARGET / 2 },
 });

@@ -37,20 +37,11 @@ function Accessory({ accessory, isChecked, isBusy }: ListRowProps): ReactNode {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const {
-    title,
-    detail,
-    icon,
-    accessory = "chevron",
-    isChecked,
-    isDestructive,
-    isDisabled,
-    isBusy,
-    onPress,
-  } = props;
+  const { title, detail, icon, accessory, isChecked, isDestructive, isDisabled, isBusy, onPress } =
+    props;
   return (
     <Touchable
-      role={accessory === "chevron" ? "button" : accessory}
+      role={accessory === "radio" || accessory === "checkbox" ? accessory : "button"}
       label={detail ? `${title}, ${detail}` : title}
       aria-checked={isChecked}
       aria-busy={isBusy}

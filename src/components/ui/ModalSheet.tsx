@@ -22,7 +22,7 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[styles.scrim, { paddingTop }]}
     >

@@ -1,79 +1,36 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
-import { AppIcon } from "./AppIcon";
-import { AppText } from "./AppText";
-import { MESSAGE_TONES } from "./InlineMessage";
-import { Touchable } from "./Touchable";
-import type { ToastTone } from "../../hooks/toast";
-import { createStyleHook, useColors } from "../theme/theme";
-import { RADII, SPACING } from "../theme/tokens";
+import { ToastHost } from "./ToastHost";
 
-function ToastCard({
-  tone,
-  toast,
-}: {
-  tone: ToastTone;
-  toast: ToastConfigParams<unknown>;
-}): ReactNode {
-  const styles = useStyles();
-  const { icon, color } = MESSAGE_TONES[tone];
-  const { text1: title, text2: detail, isVisible, hide } = toast;
-  const borderColor = useColors()[color];
-  if (!title) return null;
-  return (
-    <Touchable
-      label={`Dismiss: ${title}`}
-      accessibilityHint={detail}
-      aria-hidden={!isVisible}
-      onPress={() => hide()}
-      style={[styles.toast, { borderColor }]}
-    >
-      <AppIcon name={icon} color={color} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {detail ? (
-          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={6}>
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
-    </Touchable>
-  );
+/** Registers an open overlay, and returns the function that unregisters it. */
+const OverlayContext = createContext<(() => () => void) | null>(null);
+
+/** Hides the screen behind the calling dialog or menu from screen readers. */
+export function useModalOverlay(): void {
+  const registerOverlay = use(OverlayContext);
+  useEffect(() => registerOverlay?.(), [registerOverlay]);
 }
-
-const TOAST_CONFIG: Record<ToastTone, ToastConfig[string]> = {
-  success: (toast) => <ToastCard tone="success" toast={toast} />,
-  warning: (toast) => <ToastCard tone="warning" toast={toast} />,
-  error: (toast) => <ToastCard tone="error" toast={toast} />,
-};
 
 /** Hosts dialogs, menus and toasts. Each modal route has its own: on iOS the root's is behind it. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [overlayCount, setOverlayCount] = useState(0);
+  const registerOverlay = useCallback(() => {
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, []);
+
   return (
-    <>
-      <Portal.Host>{children}</Portal.Host>
-      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />
-    </>
+    <OverlayContext value={registerOverlay}>
+      <Portal.Host>
+        <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+      <ToastHost />
+    </OverlayContext>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    width: "92%",
-    maxWidth: 480,
-    padding: 14,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-
-    backgroundColor: colors.surface,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
-  },
-  texts: { flex: 1 },
-}));
+const styles = StyleSheet.create({ content: { flex: 1 } });

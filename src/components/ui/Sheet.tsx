@@ -11,8 +11,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Touchable } from "./Touchable";
 import { createStyleHook } from "../theme/theme";
-import { MOTION_DURATION_MS, RADII, READABLE_COLUMN, SPACING } from "../theme/tokens";
+import { MOTION_DURATION_MS, RADII, READABLE_COLUMN, SPACING, TOUCH_TARGET } from "../theme/tokens";
 
+const HANDLE_AREA_HEIGHT = 20;
 const SLIDE_DISTANCE = 320;
 
 interface Props {
@@ -30,7 +31,12 @@ function SheetHandle({ onClose }: Required<Pick<Props, "onClose">>): ReactNode {
   return (
     <GestureDetector gesture={swipeDown}>
       <View collapsable={false}>
-        <Touchable label="Close sheet" onPress={() => onClose()} style={styles.handleArea}>
+        <Touchable
+          label="Close sheet"
+          hitSlop={{ top: TOUCH_TARGET - HANDLE_AREA_HEIGHT }}
+          onPress={() => onClose()}
+          style={styles.handleArea}
+        >
           <View style={styles.handle} />
         </Touchable>
       </View>
@@ -71,6 +77,11 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 -2px 16px ${colors.shadow}`,
   },
-  handleArea: { alignItems: "center", paddingVertical: SPACING.sm },
+  handleArea: {
+    alignSelf: "center",
+    justifyContent: "center",
+    height: HANDLE_AREA_HEIGHT,
+    paddingHorizontal: SPACING.xl,
+  },
   handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outlineVariant },
 }));

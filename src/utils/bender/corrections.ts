@@ -2,13 +2,32 @@ import type { Bender } from "./schema";
 import { tanDeg } from "../geometry/angle";
 import type { Bend } from "../project/schema";
 
+/** Where a bend starts relative to its mark: the sign of the mark offset. */
+export type BendStart = "before" | "after";
+
+export function getBendStart(markOffsetMm: number): BendStart {
+  return markOffsetMm < 0 ? "before" : "after";
+}
+
+/** The graduation that a hand bender's mark is lined up with. Its scale ends at 90°. */
+export function getGraduationDeg(angleDeg: number): number {
+  return Math.min(angleDeg, 90);
+}
+
+/** How much less tube than its centerline arc a 90° bend consumes. */
+export function computeRightAngleStretchMm({
+  arcLengthFactor,
+  radiusMm,
+}: Pick<Bender, "arcLengthFactor" | "radiusMm">): number {
+  return ((1 - arcLengthFactor) * radiusMm * Math.PI) / 2;
+}
+
 /** How far the machine mark lies past the start of a bend, in the feed direction. */
 export function computeMarkShiftMm(
   { markType, markOffsetMm }: Pick<Bender, "markType" | "markOffsetMm">,
   { radiusMm, angleDeg }: Pick<Bend, "radiusMm" | "angleDeg">,
 ): number {
-  // The angle scale of a hand bender ends at 90°.
-  const cornerShiftMm = markType === "apex" ? radiusMm * tanDeg(Math.min(angleDeg, 90) / 2) : 0;
+  const cornerShiftMm = markType === "apex" ? radiusMm * tanDeg(getGraduationDeg(angleDeg) / 2) : 0;
   return cornerShiftMm - markOffsetMm;
 }
 

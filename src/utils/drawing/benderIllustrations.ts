@@ -3,6 +3,7 @@
 import type { Drawing, Size } from "./drawing";
 import { buildMeasuredPart } from "./measuredPart";
 import type { Measurement, MeasurementTarget } from "./measurementShapes";
+import type { BendStart } from "../bender/corrections";
 import { computeLayout } from "../geometry/computeLayout";
 import { createStraightDimension, createWidthDimension, SIDES_DEG } from "../geometry/dimension";
 import type { Point } from "../geometry/point";
@@ -128,7 +129,7 @@ export function buildTestBendIllustration(
 }
 
 /** A bend that starts before or after the mark, as seen from the clamped end on the left. */
-export function buildMarkOffsetIllustration(bendStart: "before" | "after", size: Size): Drawing {
+export function buildMarkOffsetIllustration(bendStart: BendStart, size: Size): Drawing {
   const markPoint =
     bendStart === "after"
       ? { x: BEND_START_MM - MARK_OFFSET_MM, y: 0 }

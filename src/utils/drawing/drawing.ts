@@ -57,11 +57,11 @@ export interface Drawing extends Size {
 }
 
 /** The SVG attributes that position `shape`. react-native-svg has no `dominant-baseline`. */
-export function getTextPlacement({ center, fontSize, rotationDeg }: TextShape): {
-  x: number;
-  y: number;
-  transform?: string;
-} {
+export function getTextPlacement({
+  center,
+  fontSize,
+  rotationDeg,
+}: TextShape): Point & { transform?: string } {
   const transform = rotationDeg
     ? `rotate(${rotationDeg.toFixed(2)} ${center.x.toFixed(2)} ${center.y.toFixed(2)})`
     : undefined;

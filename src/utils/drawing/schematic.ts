@@ -52,6 +52,8 @@ export interface SchematicOptions {
   format: LengthFormat;
   selectedIndex: number | null;
   showsSegmentNumbers: boolean;
+  /** Thins out the segment numbers. Without it, every one that has room is shown. */
+  maxLabelCount?: number;
   showsOverallSize: boolean;
   /** The size of the controls that cover the top left corner. */
   controlsSize?: Size;
@@ -190,7 +192,14 @@ export function buildSchematic(
   options: SchematicOptions,
   viewport = fitSchematic(options),
 ): Drawing {
-  const { part, layout, size, selectedIndex, controlsSize = NO_CONTROLS } = options;
+  const {
+    part,
+    layout,
+    size,
+    selectedIndex,
+    maxLabelCount = Infinity,
+    controlsSize = NO_CONTROLS,
+  } = options;
   if (layout.segments.length === 0) return buildEmptySchematic(options);
 
   const scene = { part, layout, size, viewport };
@@ -215,7 +224,7 @@ export function buildSchematic(
       ...buildHighlightShapes(scene, selectedSegments),
       ...annotations.flatMap(({ shapes }) => shapes),
       ...(options.showsSegmentNumbers
-        ? buildSegmentLabels(scene, { visibleIndexes, selectedIndex, obstacles })
+        ? buildSegmentLabels(scene, { visibleIndexes, selectedIndex, maxLabelCount, obstacles })
         : []),
     ],
   };

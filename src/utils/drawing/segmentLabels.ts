@@ -7,8 +7,6 @@ import { getMiddlePoint, getOutwardHeadingDeg, getSegment } from "../geometry/se
 
 const LABEL_RADIUS = 10;
 const TUBE_GAP = 7;
-/** More labels than this crowd a phone screen, and each one is a native view. */
-const MAX_LABEL_COUNT = 20;
 
 interface SegmentLabel {
   index: number;
@@ -18,6 +16,7 @@ interface SegmentLabel {
 interface LabelOptions {
   visibleIndexes: readonly number[];
   selectedIndex: number | null;
+  maxLabelCount: number;
   /** Screen areas that labels must not cover. */
   obstacles: readonly Bounds[];
 }
@@ -54,9 +53,11 @@ function getCandidateCenters(scene: Scene, index: number): [Point, Point] {
 /** Places the selected label, which never hides, then each other label that has room. */
 function placeLabels(
   scene: Scene,
-  { visibleIndexes, selectedIndex, obstacles }: LabelOptions,
+  { visibleIndexes, selectedIndex, maxLabelCount, obstacles }: LabelOptions,
 ): SegmentLabel[] {
-  const stride = Math.ceil(visibleIndexes.length / MAX_LABEL_COUNT);
+  // An odd stride numbers both the straights and the bends of an alternating part.
+  const minStride = Math.ceil(visibleIndexes.length / maxLabelCount);
+  const stride = minStride % 2 === 0 ? minStride + 1 : minStride;
   const otherIndexes = visibleIndexes.filter(
     (index) => index % stride === 0 && index !== selectedIndex,
   );

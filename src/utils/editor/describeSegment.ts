@@ -1,3 +1,4 @@
+import { formatDieRadius } from "../bender/describeBender";
 import { matchesDieRadius } from "../bender/dieMatch";
 import {
   getHalfDiameterMm,
@@ -71,9 +72,7 @@ export function listRadiusWarnings(
     warnings.push("Radius is under half the outer diameter");
   }
   if (project.bender && !matchesDieRadius(project.bender, radiusMm)) {
-    warnings.push(
-      `Radius is not the die’s ${formatLengthWithUnit(project.bender.radiusMm, format)}`,
-    );
+    warnings.push(`Radius is not the die’s ${formatDieRadius(project.bender, format)}`);
   }
   return warnings;
 }

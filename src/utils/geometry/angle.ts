@@ -11,3 +11,8 @@ export function cosDeg(angleDeg: number): number {
 export function tanDeg(angleDeg: number): number {
   return Math.tan(angleDeg * RADIANS_PER_DEGREE);
 }
+
+/** The equal angle from 0° up to 360°. */
+export function normalizeDeg(angleDeg: number): number {
+  return angleDeg - 360 * Math.floor(angleDeg / 360);
+}

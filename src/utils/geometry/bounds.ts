@@ -44,13 +44,14 @@ export function computeTubeBounds(
   // Every part starts at the origin.
   const bounds = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
   const [first] = segments;
-  if (first)
+  if (first) {
     includeCrossSection(
       bounds,
       first.startPoint,
       getUnitVector(first.startHeadingDeg),
       halfDiameterMm,
     );
+  }
   segments.forEach((segment) => {
     includeCrossSection(bounds, segment.endPoint, segment.endTangent, halfDiameterMm);
     if (segment.type === "bend") includeArcExtremes(bounds, segment, halfDiameterMm);

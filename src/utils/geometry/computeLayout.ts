@@ -24,8 +24,9 @@ function computeMinLengthMm(part: Part, index: number, reference: LengthReferenc
   if (reference === "tangent") return 0;
   let minLengthMm = 0;
   for (const neighbor of [part.segments[index - 1], part.segments[index + 1]]) {
-    if (neighbor?.type === "bend")
+    if (neighbor?.type === "bend") {
       minLengthMm += computeSetbackMm(neighbor, reference, getHalfDiameterMm(part));
+    }
   }
   return minLengthMm;
 }
@@ -97,7 +98,7 @@ function computeBendLayout(
   };
 }
 
-function createBendMark({ bendIndex, startPosMm, endPosMm, arcMm }: BendLayout): BendMark {
+export function createBendMark({ bendIndex, startPosMm, endPosMm, arcMm }: BendLayout): BendMark {
   return { bendIndex, startMm: startPosMm, centerMm: startPosMm + arcMm / 2, endMm: endPosMm };
 }
 

@@ -1,3 +1,4 @@
+import { normalizeTypography } from "../normalizeTypography";
 import type { Project } from "../project/schema";
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
@@ -15,21 +16,11 @@ const SORTED_DIGIT_COUNT = 12;
 
 /** Removes case and accents. SQLite's own `lower` and `NOCASE` fold ASCII only. */
 export function foldText(text: string): string {
-  return (
-    text
-      // iOS types curly quotes, so 3/8” must find 3/8".
-      .replace(/[‘’′]/g, "'")
-      .replace(/[“”″]/g, '"')
-      // Without the space, 1½ would decompose to 11/2.
-      .replace(/[¼-¾⅐-⅞]/g, " $&")
-      .normalize("NFKD")
-      .toLowerCase()
-      .replace(/[\u0300-\u036f]/g, "")
-      .replace(/[ßæœøđłıς]/g, (letter) => LETTER_FOLDS[letter] ?? letter)
-      .replace(/⁄/g, "/")
-      .replace(/\s+/g, " ")
-      .trim()
-  );
+  return normalizeTypography(text)
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[ßæœøđłıς]/g, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
 export function createSearchText({ name, material, notes }: Project): string {

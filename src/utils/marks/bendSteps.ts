@@ -1,6 +1,7 @@
 import { convertToTapeMm, type BlankEnd } from "./tapeReading";
 import { computeBendToDeg, computeMarkShiftMm } from "../bender/corrections";
 import { getApplicableBender } from "../bender/dieMatch";
+import { createBendMark } from "../geometry/computeLayout";
 import type { BendLayout, BendMark, Layout } from "../geometry/layout";
 import { LENGTH_TOLERANCE_MM } from "../geometry/tolerance";
 import type { Direction, Project } from "../project/schema";
@@ -12,7 +13,7 @@ export interface BendStep extends BendMark {
   radiusMm: number;
   /** The end of the blank on the clamp's side of the die. The bend runs away from it. */
   leadingEnd: BlankEnd;
-  /** The adjacent bend toward `leadingEnd`, which is always made before this one. */
+  /** The adjacent bend toward `leadingEnd`. Except for the first step, it is already made. */
   leadingBend: Pick<BendLayout, "bendIndex" | "direction"> | null;
   /** The mark to line up on the bender. Without a correction it equals `startMm`. */
   machineMarkMm: number;
@@ -35,8 +36,8 @@ function createBendStep(
   bends: readonly BendLayout[],
   blankMm: number,
 ): BendStep {
-  const { bendIndex, direction, angleDeg, radiusMm, startPosMm, endPosMm, arcMm } = bend;
-  const centerPosMm = startPosMm + arcMm / 2;
+  const { bendIndex, direction, angleDeg, radiusMm } = bend;
+  const { startMm: startPosMm, centerMm: centerPosMm, endMm: endPosMm } = createBendMark(bend);
   const leadingEnd = getLeadingEnd(project, centerPosMm, blankMm);
   const isReversed = leadingEnd === "end";
   const bender = getApplicableBender(project.bender, radiusMm);

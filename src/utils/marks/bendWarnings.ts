@@ -23,7 +23,7 @@ interface Clearance {
   tailMm: number;
   trailingEnd: BlankEnd;
   /** From the start of the bend back to the machine mark; negative when the mark is ahead. */
-  markSetbackMm: number;
+  markToBendStartMm: number;
   isMarkOnBlank: boolean;
 }
 
@@ -48,7 +48,7 @@ function computeClearance(
     followsBend: earlierSteps.length > 0,
     tailMm: blankMm - getFeedMm(step.endMm),
     trailingEnd,
-    markSetbackMm: getFeedMm(step.startMm) - markMm,
+    markToBendStartMm: getFeedMm(step.startMm) - markMm,
     isMarkOnBlank: !isLess(markMm, 0) && !isLess(blankMm, markMm),
   };
 }
@@ -90,7 +90,8 @@ const PROBLEM_CHECKS: readonly (readonly [
   ["markOffBlank", ({ isMarkOnBlank }) => !isMarkOnBlank],
   [
     "markInEarlierBend",
-    ({ followsBend, gripMm, markSetbackMm }) => followsBend && isLess(gripMm, markSetbackMm),
+    ({ followsBend, gripMm, markToBendStartMm }) =>
+      followsBend && isLess(gripMm, markToBendStartMm),
   ],
   [
     "shortStraight",

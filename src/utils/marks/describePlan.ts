@@ -1,4 +1,4 @@
-import { listCorrections } from "../bender/corrections";
+import { getGraduationDeg, listCorrections } from "../bender/corrections";
 import type { Bender } from "../bender/schema";
 import { formatList } from "../text";
 import type { BendPlan } from "./bendPlan";
@@ -39,7 +39,7 @@ export function describeAlignment(project: Project, step: BendStep): string {
   const bender = getApplicableBender(project.bender, step.radiusMm);
   if (!bender) return "Start the bend at this mark";
   if (bender.markType === "tangent") return "Line up this mark on the bender";
-  return `Line up this mark with ${formatAngle(Math.min(step.angleDeg, 90))} on the scale`;
+  return `Line up this mark with ${formatAngle(getGraduationDeg(step.angleDeg))} on the scale`;
 }
 
 /** How to move the tube between two bends. */

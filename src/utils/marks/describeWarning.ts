@@ -1,6 +1,7 @@
 import { formatBendLabel } from "./bendSteps";
 import type { BendWarning } from "./bendWarnings";
 import type { BlankEnd } from "./tapeReading";
+import { formatDieRadius } from "../bender/describeBender";
 import type { Bender } from "../bender/schema";
 import { describeTube } from "../project/describeProject";
 import { setAllRadii, type ProjectEdit } from "../project/partEdits";
@@ -45,7 +46,7 @@ function describeWarning(
   const bends = formatBendList(warning.bendIndexes);
   const grip = formatLengthWithUnit(bender.minGripMm, format);
   const tail = formatLengthWithUnit(bender.minTailMm, format);
-  const dieRadius = formatLengthWithUnit(bender.radiusMm, format);
+  const dieRadius = formatDieRadius(bender, format);
   switch (warning.kind) {
     case "diameterMismatch": {
       const tube = describeTube({ outerDiameterMm: bender.outerDiameterMm, wallMm: null }, format);

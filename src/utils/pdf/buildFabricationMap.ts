@@ -20,7 +20,7 @@ const FOOTER_GAP = 6;
 /** The schematic takes the first of these heights at which the whole map fits one page. */
 const SINGLE_PAGE_SCHEMATIC_HEIGHTS = [360, 330, 300, 270, 240, 205];
 /** Leaves page 1 room for four bends under the tallest title block. */
-const MULTI_PAGE_SCHEMATIC_HEIGHT = 290;
+const MULTI_PAGE_SCHEMATIC_HEIGHT = 250;
 
 function getBodyHeight({ units }: LengthFormat): number {
   return getPageHeight(getPaper(units)) - FOOTER_HEIGHT;
@@ -35,7 +35,7 @@ function buildPages(plan: BendPlan, format: LengthFormat): Block[][] {
   const notes = plan.project.notes.trim();
   const detailSections = [
     buildMarksSection(plan, format),
-    buildTextSection("(!) Check before bending", warnings),
+    buildTextSection("(!) Warnings", warnings),
     buildSegmentsSection(plan, format),
     buildTextSection("Notes", notes === "" ? [] : [notes]),
   ];

@@ -11,7 +11,12 @@ import type { Block, Section } from "./paginate";
 import type { BendPlan } from "../marks/bendPlan";
 import { formatBendLabel, type BendStep } from "../marks/bendSteps";
 import { getWarningsOfBend } from "../marks/bendWarnings";
-import { describeMiddleMark, describeTrimMarks, getHandlingCue } from "../marks/describePlan";
+import {
+  describeAlignment,
+  describeMiddleMark,
+  describeTrimMarks,
+  getHandlingCue,
+} from "../marks/describePlan";
 import { formatTapeReading, ORIGIN_DESCRIPTIONS } from "../marks/tapeReading";
 import { DIRECTION_LABELS } from "../project/describeProject";
 import { formatAngle } from "../units/formatAngle";
@@ -66,6 +71,17 @@ function createColumns({ project, warnings }: BendPlan, format: LengthFormat): C
   ];
 }
 
+/** What the operator needs to know before `step`, beyond its numbers. */
+function listCues(
+  { project }: BendPlan,
+  step: BendStep,
+  previousStep: BendStep | undefined,
+): string[] {
+  const alignment =
+    project.bender?.markType === "apex" ? describeAlignment(project, step) : undefined;
+  return [getHandlingCue(step, previousStep)?.text, alignment].filter((cue) => cue !== undefined);
+}
+
 /** The marks table, in bending order. */
 export function buildMarksSection(plan: BendPlan, format: LengthFormat): Section {
   const { project, steps } = plan;
@@ -89,13 +105,12 @@ export function buildMarksSection(plan: BendPlan, format: LengthFormat): Section
       isFromMiddle ? TWO_LINE_ROW_HEIGHT : ROW_HEIGHT,
       ...createRowCells(columns, step),
     );
-    const cue = getHandlingCue(step, steps[index - 1]);
-    // The Direction column already shows where to roll the tube.
-    if (!cue || cue.kind === "roll") return row;
+    const cues = listCues(plan, step, steps[index - 1]);
+    if (cues.length === 0) return row;
     return createBlock(
       "cued",
       CUE_HEIGHT + row.height,
-      createDiv("cue", `${cue.text}.`),
+      createDiv("cue", `${cues.join(". ")}.`),
       row.markup,
     );
   });

@@ -21,7 +21,7 @@ const LINE_HEIGHT_RATIO = 1.2;
 const NAME_WIDTH = 345;
 const MATERIAL_WIDTH = 120;
 
-function createFact(label: string, value: string, fontSize?: number): Markup {
+function createTitleCell(label: string, value: string, fontSize?: number): Markup {
   const style = fontSize === undefined ? undefined : `font-size:${fontSize}px`;
   return createElement(
     "div",
@@ -38,7 +38,7 @@ function computeCellHeight(text: string, fontSize: number, width: number): numbe
   );
 }
 
-function createTitleBlocks({ project, layout }: BendPlan, format: LengthFormat): Block[] {
+function createTitleBlocks({ project, layout, warnings }: BendPlan, format: LengthFormat): Block[] {
   const nameFontSize = wrapText(project.name, 28, NAME_WIDTH).length === 1 ? 28 : 16;
   const titleHeight = Math.max(computeCellHeight(project.name, nameFontSize, NAME_WIDTH), 60);
   const material = project.material ?? "–";
@@ -46,17 +46,20 @@ function createTitleBlocks({ project, layout }: BendPlan, format: LengthFormat):
     createBlock(
       "title",
       titleHeight,
-      createFact("Fabrication map", project.name, nameFontSize),
-      createFact("Cut blank to", formatLengthWithUnit(layout.blankMm, format)),
+      createTitleCell("Fabrication map", project.name, nameFontSize),
+      createTitleCell(
+        warnings.length > 0 ? "(!) Read the warnings, then cut blank to" : "Cut blank to",
+        formatLengthWithUnit(layout.blankMm, format),
+      ),
     ),
     createBlock(
       "facts",
       computeCellHeight(material, TEXT_FONT_SIZE, MATERIAL_WIDTH),
-      createFact("Material", material),
-      createFact("Tube", describeTube(project, format) ?? "–"),
-      createFact("Developed", formatLengthWithUnit(layout.developedMm, format)),
-      createFact("Allowances", `${describeAllowances(project, format)} ${format.units}`),
-      createFact("Modified", formatDate(project.updatedAt)),
+      createTitleCell("Material", material),
+      createTitleCell("Tube", describeTube(project, format) ?? "–"),
+      createTitleCell("Developed", formatLengthWithUnit(layout.developedMm, format)),
+      createTitleCell("Allowances", `${describeAllowances(project, format)} ${format.units}`),
+      createTitleCell("Modified", formatDate(project.updatedAt)),
     ),
   ];
 }

@@ -31,6 +31,18 @@ describe("describeEndGap", () => {
     );
   });
 
+  it("tells an overlap from a gap", () => {
+    const segments = [
+      buildStraight(300),
+      buildBend(100, 180),
+      buildStraight(292),
+      buildBend(100, 180),
+    ];
+    expect(describeEndGap(computeLayout(buildProject({ segments })), MILLIMETERS)).toBe(
+      "Ends overlap 8.0 mm",
+    );
+  });
+
   it("is absent for an open part", () => {
     expect(describeEndGap(computeLayout(buildElbowProject()), MILLIMETERS)).toBeNull();
   });

@@ -1,5 +1,5 @@
 import { getBoundsSize } from "../geometry/bounds";
-import { findEndGapMm } from "../geometry/endGap";
+import { doEndsOverlap, findEndGapMm } from "../geometry/endGap";
 import type { Layout, Part } from "../geometry/layout";
 import { formatCount } from "../text";
 import { formatLength, formatLengthWithUnit } from "../units/formatLength";
@@ -17,10 +17,14 @@ export function describeOverallSize(part: Part, layout: Layout, format: LengthFo
   return `${size} ${getSizeReferenceLabel(part)}`;
 }
 
+export function getEndGapLabel(layout: Layout): string {
+  return doEndsOverlap(layout) ? "Ends overlap" : "End gap";
+}
+
 /** Returns "End gap 2.0 mm", or null when the ends are not near each other. */
 export function describeEndGap(layout: Layout, format: LengthFormat): string | null {
   const gapMm = findEndGapMm(layout);
-  return gapMm === null ? null : `End gap ${formatLengthWithUnit(gapMm, format)}`;
+  return gapMm === null ? null : `${getEndGapLabel(layout)} ${formatLengthWithUnit(gapMm, format)}`;
 }
 
 /** What a screen reader says instead of the schematic. */

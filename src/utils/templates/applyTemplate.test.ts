@@ -47,11 +47,11 @@ function roundToInches(lengthMm: number): number {
 describe("worked examples", () => {
   it("lays out a 62 × 40 in hoop", () => {
     const values = {
-      width: convertInchesToMm(62),
-      height: convertInchesToMm(40),
-      topWidth: convertInchesToMm(50),
-      lean: 20,
-      radius: convertInchesToMm(6),
+      widthMm: convertInchesToMm(62),
+      heightMm: convertInchesToMm(40),
+      topWidthMm: convertInchesToMm(50),
+      leanDeg: 20,
+      radiusMm: convertInchesToMm(6),
     };
     const { layout } = unwrapValue(applyToTube(HOOP, values, convertInchesToMm(1.75)));
     expect(listTangentLengths(layout).map(roundToInches)).toEqual([
@@ -65,11 +65,11 @@ describe("worked examples", () => {
 
   it("lays out a 4 in offset", () => {
     const values = {
-      height: convertInchesToMm(4),
-      angle: 45,
-      cornerDistance: convertInchesToMm(6),
-      run: convertInchesToMm(20),
-      radius: convertInchesToMm(15 / 16),
+      heightMm: convertInchesToMm(4),
+      angleDeg: 45,
+      cornerDistanceMm: convertInchesToMm(6),
+      runMm: convertInchesToMm(20),
+      radiusMm: convertInchesToMm(15 / 16),
     };
     const { layout } = unwrapValue(applyToTube(OFFSET, values));
     expect(listTangentLengths(layout).map(roundToInches)).toEqual([5.612, 4.88, 9.612]);
@@ -78,14 +78,20 @@ describe("worked examples", () => {
 
   it("lays out a 150 mm saddle", () => {
     const { layout } = unwrapValue(
-      applyToTube(SADDLE, { height: 150, angle: 90, centerDistance: 500, run: 1000, radius: 100 }),
+      applyToTube(SADDLE, {
+        heightMm: 150,
+        angleDeg: 90,
+        centerDistanceMm: 500,
+        runMm: 1000,
+        radiusMm: 100,
+      }),
     );
     expect(listTangentLengths(layout).map(roundMm)).toEqual([267.157, 129.289, 129.289, 267.157]);
     expect(roundMm(layout.blankMm)).toBe(1107.052);
   });
 
   it("lays out a 3000 × 900 mm arch", () => {
-    const { layout } = unwrapValue(applyToTube(ARCH, { span: 3000, rise: 900 }, 20));
+    const { layout } = unwrapValue(applyToTube(ARCH, { spanMm: 3000, riseMm: 900 }, 20));
     expect(layout.segments).toMatchObject([
       { radiusMm: 1690, angleDeg: expect.closeTo(123.86), arcMm: expect.closeTo(3653.2, 1) },
     ]);
@@ -93,7 +99,7 @@ describe("worked examples", () => {
 
   it("lays out a 1000 × 1800 mm frame", () => {
     const { layout } = unwrapValue(
-      applyToTube(FRAME, { width: 1000, height: 1800, gap: 2, radius: 100 }, 33.7),
+      applyToTube(FRAME, { widthMm: 1000, heightMm: 1800, gapMm: 2, radiusMm: 100 }, 33.7),
     );
     expect(listTangentLengths(layout).map(roundMm)).toEqual([
       382.15, 1566.3, 766.3, 1566.3, 382.15,
@@ -103,7 +109,7 @@ describe("worked examples", () => {
   });
 
   it("puts an arch that rises over half its span on legs", () => {
-    const { part } = unwrapValue(applyToTube(ARCH, { span: 1000, rise: 800 }, 20));
+    const { part } = unwrapValue(applyToTube(ARCH, { spanMm: 1000, riseMm: 800 }, 20));
     expect(part.segments).toMatchObject([
       { lengthMm: 300 },
       { radiusMm: 490, angleDeg: 180 },
@@ -112,15 +118,19 @@ describe("worked examples", () => {
   });
 
   it("makes the narrowest U with one 180° bend", () => {
-    const { part } = unwrapValue(applyToTube(U_BEND, { width: 240, height: 400, radius: 100 }, 40));
+    const { part } = unwrapValue(
+      applyToTube(U_BEND, { widthMm: 240, heightMm: 400, radiusMm: 100 }, 40),
+    );
     expect(part.segments).toMatchObject([{ lengthMm: 400 }, { angleDeg: 180 }, { lengthMm: 400 }]);
   });
 });
 
 describe("impossible sizes", () => {
   it("names the field and its limit", () => {
-    expect(unwrapError(applyToTube(U_BEND, { width: 239, height: 400, radius: 100 }, 40))).toEqual({
-      field: "width",
+    expect(
+      unwrapError(applyToTube(U_BEND, { widthMm: 239, heightMm: 400, radiusMm: 100 }, 40)),
+    ).toEqual({
+      field: "widthMm",
       message: "Width: enter at least 240.0 mm to fit the bends.",
     });
   });
@@ -128,24 +138,36 @@ describe("impossible sizes", () => {
   it("refuses a diameter under twice the wall", () => {
     const details = { ...EMPTY_PROJECT_DETAILS, outerDiameterMm: 10, wallMm: 6 };
     expect(
-      unwrapError(applyTemplate(ARCH, { span: 3000, rise: 900 }, details, MILLIMETERS)).field,
+      unwrapError(applyTemplate(ARCH, { spanMm: 3000, riseMm: 900 }, details, MILLIMETERS)).field,
     ).toBe("outerDiameterMm");
   });
 
   it("names no minimum that is over the field's maximum", () => {
-    const values = { height: 250, angle: 0.1, cornerDistance: 300, run: 850, radius: 100 };
+    const values = {
+      heightMm: 250,
+      angleDeg: 0.1,
+      cornerDistanceMm: 300,
+      runMm: 850,
+      radiusMm: 100,
+    };
     expect(unwrapError(applyToTube(OFFSET, values)).message).toMatch(/over 100000.0 mm/);
   });
 
   it("refuses an arch whose radius is 50,000.05 mm", () => {
-    expect(applyToTube(ARCH, { span: 200, rise: 0.1 }).ok).toBe(false);
+    expect(applyToTube(ARCH, { spanMm: 200, riseMm: 0.1 }).ok).toBe(false);
   });
 
   it("refuses an offset whose slope is too short by 2e-6 mm", () => {
     const minHeightMm = 200 * (1 - Math.cos(Math.PI / 18));
-    const height = minHeightMm - 2e-6 * Math.sin(Math.PI / 18);
+    const heightMm = minHeightMm - 2e-6 * Math.sin(Math.PI / 18);
     expect(
-      applyToTube(OFFSET, { height, angle: 10, cornerDistance: 300, run: 850, radius: 100 }).ok,
+      applyToTube(OFFSET, {
+        heightMm,
+        angleDeg: 10,
+        cornerDistanceMm: 300,
+        runMm: 850,
+        radiusMm: 100,
+      }).ok,
     ).toBe(false);
   });
 });
@@ -182,6 +204,6 @@ describe.each([MILLIMETERS, DECIMAL_INCHES])("default values in $units", (format
 
   it("use the radius of the bender's die", () => {
     const details = { ...EMPTY_PROJECT_DETAILS, bender: buildBender({ radiusMm: 123 }) };
-    expect(getDefaultValues(HOOP, details, format).radius).toBe(123);
+    expect(getDefaultValues(HOOP, details, format).radiusMm).toBe(123);
   });
 });

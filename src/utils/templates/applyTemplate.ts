@@ -78,7 +78,7 @@ export function applyTemplate(
     return createFailure({ field: "outerDiameterMm", message: DIAMETER_BELOW_WALL_MESSAGE });
   }
 
-  const size = { ...values, halfDiameter: getHalfDiameterMm(details) };
+  const size = { ...values, halfDiameterMm: getHalfDiameterMm(details) };
   for (const limit of template.getLimits(size)) {
     const violation = describeViolatedLimit(limit, size, format);
     const { field } = limit;
@@ -112,7 +112,7 @@ export function getDefaultValues(
   function scaleDefaults(scale: number): TemplateValues {
     const entries = Object.entries(template.fields).map(([name, { rule, defaults }]) => {
       const value = defaults[format.units];
-      if (name === "radius" && details.bender) return [name, details.bender.radiusMm];
+      if (name === "radiusMm" && details.bender) return [name, details.bender.radiusMm];
       return [name, rule.kind === "angle" ? value : convertToMm(value * scale, format.units)];
     });
     return Object.fromEntries(entries);
@@ -129,6 +129,6 @@ export function computeSampleLayout(template: Template): Layout {
   const values = getDefaultValues(template, EMPTY_PROJECT_DETAILS, DEFAULT_SETTINGS);
   return computeLayout({
     ...EMPTY_PROJECT_DETAILS,
-    ...template.buildShape({ ...values, halfDiameter: 0 }),
+    ...template.buildShape({ ...values, halfDiameterMm: 0 }),
   });
 }

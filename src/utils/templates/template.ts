@@ -13,7 +13,7 @@ export interface TemplateField {
 }
 
 /** Field values in millimeters and degrees, with half the tube's outer diameter. */
-export type TemplateSize<Field extends string> = Record<Field | "halfDiameter", number>;
+export type TemplateSize<Field extends string> = Record<Field | "halfDiameterMm", number>;
 
 /** A bound that the other fields put on a length. */
 export interface SizeLimit<Field extends string> {

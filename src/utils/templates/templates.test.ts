@@ -34,7 +34,7 @@ function createFormArbitrary(template: Template): fc.Arbitrary<Form> {
         ),
       ];
     }
-    if (name === "radius") return [name, createDecimalArbitrary(1, 500)];
+    if (name === "radiusMm") return [name, createDecimalArbitrary(1, 500)];
     return [
       name,
       fc.oneof(...[300, 3000, 3000, rule.max].map((max) => createDecimalArbitrary(1, max))),
@@ -108,37 +108,37 @@ const MEASUREMENTS: Record<
   (curve: ReturnType<typeof buildMeasuredCurve>) => TemplateValues
 > = {
   "L bend": ({ arcs: [arc], start, end }) => ({
-    firstLeg: measureLegMm(start, arc!.start, arc!),
-    secondLeg: measureLegMm(end, arc!.end, arc!),
-    angle: measureAngleDeg(arc!),
+    firstLegMm: measureLegMm(start, arc!.start, arc!),
+    secondLegMm: measureLegMm(end, arc!.end, arc!),
+    angleDeg: measureAngleDeg(arc!),
   }),
   "U bend": ({ box, start, end }) => ({
-    width: box.width,
-    height: Math.min(start.y, end.y) - box.ymin,
+    widthMm: box.width,
+    heightMm: Math.min(start.y, end.y) - box.ymin,
   }),
   Offset: ({ arcs, end }) => ({
-    height: end.y,
-    angle: measureAngleDeg(arcs[0]!),
-    cornerDistance: findCorner(arcs[0]!).x,
-    run: end.x,
+    heightMm: end.y,
+    angleDeg: measureAngleDeg(arcs[0]!),
+    cornerDistanceMm: findCorner(arcs[0]!).x,
+    runMm: end.x,
   }),
   Saddle: ({ arcs, box, end }) => ({
-    height: box.ymax - end.y,
-    angle: measureAngleDeg(arcs[1]!),
-    centerDistance: arcs[1]!.middle().x,
-    run: end.x,
+    heightMm: box.ymax - end.y,
+    angleDeg: measureAngleDeg(arcs[1]!),
+    centerDistanceMm: arcs[1]!.middle().x,
+    runMm: end.x,
   }),
   Hoop: ({ arcs, box, end }) => ({
-    width: box.width,
-    height: box.ymax - end.y,
-    topWidth: findCorner(arcs[2]!).x - findCorner(arcs[1]!).x,
-    lean: measureAngleDeg(arcs[0]!),
+    widthMm: box.width,
+    heightMm: box.ymax - end.y,
+    topWidthMm: findCorner(arcs[2]!).x - findCorner(arcs[1]!).x,
+    leanDeg: measureAngleDeg(arcs[0]!),
   }),
-  Arch: ({ box, start, end }) => ({ span: end.x - start.x, rise: box.height }),
+  Arch: ({ box, start, end }) => ({ spanMm: end.x - start.x, riseMm: box.height }),
   Frame: ({ box, start, end }) => ({
-    width: box.width,
-    height: box.height,
-    gap: start.distanceTo(end)[0],
+    widthMm: box.width,
+    heightMm: box.height,
+    gapMm: start.distanceTo(end)[0],
   }),
 };
 
@@ -182,7 +182,7 @@ describe.each(TEMPLATES)("$name", (template) => {
       fc.property(acceptedArbitrary, (result) => {
         const measuredValues: TemplateValues = {
           ...MEASUREMENTS[template.name]!(buildMeasuredCurve(template, result)),
-          radius: result.layout.segments.find((segment) => segment.type === "bend")!.radiusMm,
+          radiusMm: result.layout.segments.find((segment) => segment.type === "bend")!.radiusMm,
         };
         for (const [name, expected] of Object.entries(result.values)) {
           expect(measuredValues[name]).toBeCloseTo(expected, 3);
@@ -196,7 +196,7 @@ describe.each(TEMPLATES)("$name", (template) => {
     fc.assert(
       fc.property(acceptedArbitrary, ({ part, values, fieldTargets }) => {
         // Under half the diameter, the inner face of a bend folds through the outer one.
-        fc.pre(values.radius === undefined || values.radius >= part.outerDiameterMm! / 2);
+        fc.pre(values.radiusMm === undefined || values.radiusMm >= part.outerDiameterMm! / 2);
         for (const [name, target] of Object.entries(fieldTargets)) {
           if ("dimension" in target) {
             expect(getDimensionLengthMm(target.dimension)).toBeCloseTo(values[name]!, 3);

@@ -26,10 +26,6 @@ const UNIT_SUFFIXES = [
   { suffix: INCH_SUFFIX, mmPerUnit: MM_PER_INCH },
 ] as const;
 
-function normalizeQuotes(text: string): string {
-  return text.replace(/[‘’′]/g, "'").replace(/[“”″]|''/g, '"');
-}
-
 function parseFeetAndInches(feetText: string, inchText: string): Result<number> {
   const feet = parseNumber(feetText);
   if (!feet.ok) return feet;
@@ -43,7 +39,7 @@ function parseFeetAndInches(feetText: string, inchText: string): Result<number> 
 
 /** Parses a typed length into millimeters. A text that states no unit is in `units`. */
 export function parseLength(rawText: string, units: Units): Result<number> {
-  const text = normalizeQuotes(normalizeNumberText(rawText));
+  const text = normalizeNumberText(rawText);
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return createFailure(NUMBER_TOO_LONG_MESSAGE);
 
   const ambiguity = AMBIGUOUS_FEET.find(({ pattern }) => pattern.test(text));

@@ -1,10 +1,10 @@
 import { createFailure, createSuccess, type Result } from "../result";
 import { formatDecimal } from "./rounding";
+import { normalizeTypography } from "../normalizeTypography";
 
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const DECIMAL_OR_THOUSANDS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
 const FRACTION = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(\d+)$/;
-const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
 
 /** Why a text is not a number. The first matching pattern applies. */
 const SYNTAX_ERRORS: readonly (readonly [RegExp, string])[] = [
@@ -15,18 +15,8 @@ const SYNTAX_ERRORS: readonly (readonly [RegExp, string])[] = [
   [/^\d*[.,]\d*[.,][\d.,]*$/, "Use one decimal mark and no thousands separator."],
 ];
 
-/** Lowercases `text` and maps typographic spaces, dashes, slashes and fractions to ASCII. */
 export function normalizeNumberText(text: string): string {
-  return (
-    text
-      // The spaces keep "4½" from becoming "41/2", and "½3" from becoming "1/23".
-      .replace(VULGAR_FRACTION, (fraction) => ` ${fraction.normalize("NFKD")} `)
-      .replace(/[⁄∕]/g, "/")
-      .replace(/[‐‑–—−]/g, "-")
-      .replace(/\s+/g, " ")
-      .trim()
-      .toLowerCase()
-  );
+  return normalizeTypography(text).toLowerCase();
 }
 
 function parseDecimal(text: string): Result<number> {

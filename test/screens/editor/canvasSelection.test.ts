@@ -9,13 +9,21 @@ import { pressKeys } from "../../support/userActions";
 
 const EMPTY_CORNER = { x: 2, y: 2 };
 
-test("a tap on the tube plays a haptic tap and leaves the Segment editor closed", async () => {
+test("a tap on the tube plays a haptic tap", async () => {
   const { services } = await renderEditor(buildElbowProject());
   await layOutCanvases();
 
   await tapDrawnArc();
 
   expect(services.haptics.playTap).toHaveBeenCalledTimes(1);
+});
+
+test("a tap on the tube leaves the Segment editor closed", async () => {
+  await renderEditor(buildElbowProject());
+  await layOutCanvases();
+
+  await tapDrawnArc();
+
   expect(screen.queryByLabelText("Keypad")).not.toBeOnTheScreen();
 });
 

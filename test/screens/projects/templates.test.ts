@@ -12,10 +12,14 @@ import {
   pressKeys,
 } from "../../support/userActions";
 
-async function openTemplate(name: string): Promise<void> {
+async function openTemplate(name: string, outerDiameter?: string): Promise<void> {
   await pressButton("New project");
   await enterText("Name", "Main hoop");
   await chooseOption(name);
+  if (outerDiameter) {
+    await enterNumber("Outer diameter", outerDiameter);
+    await pressButton("Done");
+  }
   await pressButton(/^Next: .* size$/);
 }
 
@@ -40,7 +44,7 @@ test.each([
   ["Frame", 4],
 ])("%s opens with values that create a part", async (name, expectedBendCount) => {
   await renderApp();
-  await openTemplate(name);
+  await openTemplate(name, "33.7");
   await layOutCanvases();
 
   await pressButton("Create project");
@@ -119,10 +123,30 @@ test("the size form drops its active diameter field once a bender gives the diam
 
 test("the Editor shows a frame's seam gap as its end gap", async () => {
   await renderApp();
-  await openTemplate("Frame");
+  await openTemplate("Frame", "33.7");
   await enterNumber("Seam gap", "3");
 
   await pressButton("Create project");
 
   expect(screen.getByText("End gap 3.0 mm")).toBeOnTheScreen();
+});
+
+test("a default outer diameter is not saved before the user has looked at it", async () => {
+  const device = await renderApp();
+  await openTemplate("Hoop");
+
+  await pressButton("Create project");
+
+  expect(screen.getByText("Check your tube’s diameter")).toBeOnTheScreen();
+  expect(device.listStoredProjects()).toEqual([]);
+});
+
+test("a second Create project accepts the default outer diameter", async () => {
+  const device = await renderApp();
+  await openTemplate("Hoop");
+
+  await pressButton("Create project");
+  await pressButton("Create project");
+
+  expect(device.listStoredProjects()).toMatchObject([{ outerDiameterMm: 40 }]);
 });

@@ -5,46 +5,46 @@ import { RADIUS_RULE } from "../../project/limits";
 import { createBend, createStraight } from "../../project/segmentShapes";
 import { createLengthField, type Template } from "../template";
 
-export const ARCH: Template<"span" | "rise"> = {
+export const ARCH: Template<"spanMm" | "riseMm"> = {
   name: "Arch",
   noun: "arch",
   reference: "outside",
   fields: {
-    span: createLengthField("Span", 3000, 120),
-    rise: createLengthField("Rise", 900, 36),
+    spanMm: createLengthField("Span", 3000, 120),
+    riseMm: createLengthField("Rise", 900, 36),
   },
 
-  getLimits({ span, halfDiameter }) {
-    const maxOuterRadiusMm = RADIUS_RULE.max + halfDiameter;
+  getLimits({ spanMm, halfDiameterMm }) {
+    const maxOuterRadiusMm = RADIUS_RULE.max + halfDiameterMm;
     return [
-      { field: "span", minMm: 4 * halfDiameter },
+      { field: "spanMm", minMm: 4 * halfDiameterMm },
       {
-        field: "rise",
-        minMm: maxOuterRadiusMm - Math.sqrt(maxOuterRadiusMm ** 2 - (span / 2) ** 2),
+        field: "riseMm",
+        minMm: maxOuterRadiusMm - Math.sqrt(maxOuterRadiusMm ** 2 - (spanMm / 2) ** 2),
       },
     ];
   },
 
-  buildShape({ span, rise, halfDiameter }) {
-    const legLengthMm = rise - span / 2;
+  buildShape({ spanMm, riseMm, halfDiameterMm }) {
+    const legLengthMm = riseMm - spanMm / 2;
     if (legLengthMm > LENGTH_TOLERANCE_MM) {
       const leg = createStraight(legLengthMm, "tangent");
       return {
         viewRotationDeg: 90,
-        segments: [leg, createBend(span / 2 - halfDiameter, 180, "R"), leg],
+        segments: [leg, createBend(spanMm / 2 - halfDiameterMm, 180, "R"), leg],
       };
     }
-    const radiusMm = span ** 2 / (8 * rise) + rise / 2 - halfDiameter;
-    const angleDeg = Math.min((4 * Math.atan((2 * rise) / span)) / RADIANS_PER_DEGREE, 180);
+    const radiusMm = spanMm ** 2 / (8 * riseMm) + riseMm / 2 - halfDiameterMm;
+    const angleDeg = Math.min((4 * Math.atan((2 * riseMm) / spanMm)) / RADIANS_PER_DEGREE, 180);
     return { viewRotationDeg: angleDeg / 2, segments: [createBend(radiusMm, angleDeg, "R")] };
   },
 
-  getFieldTargets({ bounds }, { rise }) {
+  getFieldTargets({ bounds }, { riseMm }) {
     // The rise starts at the chord of the outer face, above the inner corners of the cut ends.
-    const outerFaceBounds = { ...bounds, minY: bounds.maxY - rise };
+    const outerFaceBounds = { ...bounds, minY: bounds.maxY - riseMm };
     return {
-      span: { dimension: createWidthDimension(outerFaceBounds) },
-      rise: { dimension: createHeightDimension(outerFaceBounds) },
+      spanMm: { dimension: createWidthDimension(outerFaceBounds) },
+      riseMm: { dimension: createHeightDimension(outerFaceBounds) },
     };
   },
 };

@@ -6,47 +6,47 @@ import { createRunDimension } from "./centerlineDimensions";
 
 const TOP_SEGMENT_INDEX = 4;
 
-export const FRAME: Template<"width" | "height" | "gap" | "radius"> = {
+export const FRAME: Template<"widthMm" | "heightMm" | "gapMm" | "radiusMm"> = {
   name: "Frame",
   noun: "frame",
   reference: "outside",
   fields: {
-    width: createLengthField("Width", 1200, 48),
-    height: createLengthField("Height", 800, 32),
-    gap: {
+    widthMm: createLengthField("Width", 1200, 48),
+    heightMm: createLengthField("Height", 800, 32),
+    gapMm: {
       ...createLengthField("Seam gap", 2, 0.0625),
       rule: { ...LENGTH_RULE, isMinIncluded: true },
     },
-    radius: createRadiusField(100, 4),
+    radiusMm: createRadiusField(100, 4),
   },
 
-  getLimits: ({ gap, radius, halfDiameter }) => [
-    { field: "width", minMm: 2 * (radius + halfDiameter) + gap },
-    { field: "height", minMm: 2 * (radius + halfDiameter) },
+  getLimits: ({ gapMm, radiusMm, halfDiameterMm }) => [
+    { field: "widthMm", minMm: 2 * (radiusMm + halfDiameterMm) + gapMm },
+    { field: "heightMm", minMm: 2 * (radiusMm + halfDiameterMm) },
   ],
 
-  buildShape({ width, height, gap, radius }) {
-    const halfBase = createStraight((width - gap) / 2, "outside");
-    const side = createStraight(height, "outside");
-    const top = createStraight(width, "outside");
-    const corner = createBend(radius, 90, "L");
+  buildShape({ widthMm, heightMm, gapMm, radiusMm }) {
+    const halfBase = createStraight((widthMm - gapMm) / 2, "outside");
+    const side = createStraight(heightMm, "outside");
+    const top = createStraight(widthMm, "outside");
+    const corner = createBend(radiusMm, 90, "L");
     return {
       viewRotationDeg: 0,
       segments: [halfBase, corner, side, corner, top, corner, side, corner, halfBase],
     };
   },
 
-  getFieldTargets: (layout, { halfDiameter }) => ({
-    width: {
+  getFieldTargets: (layout, { halfDiameterMm }) => ({
+    widthMm: {
       dimension: createStraightDimension(
         layout.segments,
         TOP_SEGMENT_INDEX,
         "outside",
-        halfDiameter,
+        halfDiameterMm,
       ),
     },
-    height: { dimension: createHeightDimension(layout.bounds) },
-    gap: { dimension: createRunDimension(layout, layout.endPoint) },
-    radius: { bendIndexes: "all" },
+    heightMm: { dimension: createHeightDimension(layout.bounds) },
+    gapMm: { dimension: createRunDimension(layout, layout.endPoint) },
+    radiusMm: { bendIndexes: "all" },
   }),
 };

@@ -12,50 +12,50 @@ const TOP_SEGMENT_INDEX = 4;
 /** The coarsest display step, so that the top width's limits stay in order when rounded inward. */
 const MIN_TOP_WIDTH_RANGE_MM = MM_PER_INCH / 16;
 
-export const HOOP: Template<"width" | "height" | "topWidth" | "lean" | "radius"> = {
+export const HOOP: Template<"widthMm" | "heightMm" | "topWidthMm" | "leanDeg" | "radiusMm"> = {
   name: "Hoop",
   noun: "hoop",
   reference: "outside",
   fields: {
-    width: createLengthField("Width", 1500, 60),
-    height: createLengthField("Height", 1000, 40),
-    topWidth: createLengthField("Top width", 1200, 48),
-    lean: createAngleField("Side lean", 20, 89),
-    radius: createRadiusField(150, 6),
+    widthMm: createLengthField("Width", 1500, 60),
+    heightMm: createLengthField("Height", 1000, 40),
+    topWidthMm: createLengthField("Top width", 1200, 48),
+    leanDeg: createAngleField("Side lean", 20, 89),
+    radiusMm: createRadiusField(150, 6),
   },
 
-  getLimits({ width, topWidth, lean, radius, halfDiameter }) {
-    const sideSetbackMm = (radius + halfDiameter) * tanDeg(lean / 2);
-    const topSetbackMm = (radius + halfDiameter) * tanDeg((90 - lean) / 2);
-    const minInsetMm = (sideSetbackMm + topSetbackMm) * sinDeg(lean);
+  getLimits({ widthMm, topWidthMm, leanDeg, radiusMm, halfDiameterMm }) {
+    const sideSetbackMm = (radiusMm + halfDiameterMm) * tanDeg(leanDeg / 2);
+    const topSetbackMm = (radiusMm + halfDiameterMm) * tanDeg((90 - leanDeg) / 2);
+    const minInsetMm = (sideSetbackMm + topSetbackMm) * sinDeg(leanDeg);
     return [
-      { field: "width", minMm: 2 * (topSetbackMm + minInsetMm) + MIN_TOP_WIDTH_RANGE_MM },
-      { field: "topWidth", minMm: 2 * topSetbackMm, maxMm: width - 2 * minInsetMm },
-      { field: "height", minMm: (width - topWidth) / 2 / tanDeg(lean) + sideSetbackMm },
+      { field: "widthMm", minMm: 2 * (topSetbackMm + minInsetMm) + MIN_TOP_WIDTH_RANGE_MM },
+      { field: "topWidthMm", minMm: 2 * topSetbackMm, maxMm: widthMm - 2 * minInsetMm },
+      { field: "heightMm", minMm: (widthMm - topWidthMm) / 2 / tanDeg(leanDeg) + sideSetbackMm },
     ];
   },
 
-  buildShape({ width, height, topWidth, lean, radius }) {
-    const insetMm = (width - topWidth) / 2;
+  buildShape({ widthMm, heightMm, topWidthMm, leanDeg, radiusMm }) {
+    const insetMm = (widthMm - topWidthMm) / 2;
     const side = [
-      createStraight(height - insetMm / tanDeg(lean), "outside"),
-      createBend(radius, lean, "R"),
-      createStraight(insetMm / sinDeg(lean), "outside"),
-      createBend(radius, 90 - lean, "R"),
+      createStraight(heightMm - insetMm / tanDeg(leanDeg), "outside"),
+      createBend(radiusMm, leanDeg, "R"),
+      createStraight(insetMm / sinDeg(leanDeg), "outside"),
+      createBend(radiusMm, 90 - leanDeg, "R"),
     ];
     return {
       viewRotationDeg: 90,
-      segments: [...side, createStraight(topWidth, "outside"), ...[...side].reverse()],
+      segments: [...side, createStraight(topWidthMm, "outside"), ...[...side].reverse()],
     };
   },
 
-  getFieldTargets: ({ segments, bounds }, { halfDiameter }) => ({
-    width: { dimension: createWidthDimension(bounds) },
-    height: { dimension: createHeightDimension(bounds) },
-    topWidth: {
-      dimension: createStraightDimension(segments, TOP_SEGMENT_INDEX, "outside", halfDiameter),
+  getFieldTargets: ({ segments, bounds }, { halfDiameterMm }) => ({
+    widthMm: { dimension: createWidthDimension(bounds) },
+    heightMm: { dimension: createHeightDimension(bounds) },
+    topWidthMm: {
+      dimension: createStraightDimension(segments, TOP_SEGMENT_INDEX, "outside", halfDiameterMm),
     },
-    lean: { bendIndexes: [0, 3] },
-    radius: { bendIndexes: "all" },
+    leanDeg: { bendIndexes: [0, 3] },
+    radiusMm: { bendIndexes: "all" },
   }),
 };

@@ -3,38 +3,38 @@ import { computeSetbackMm } from "../../geometry/setback";
 import { createBend, createStraight } from "../../project/segmentShapes";
 import { createAngleField, createLengthField, createRadiusField, type Template } from "../template";
 
-export const L_BEND: Template<"firstLeg" | "secondLeg" | "angle" | "radius"> = {
+export const L_BEND: Template<"firstLegMm" | "secondLegMm" | "angleDeg" | "radiusMm"> = {
   name: "L bend",
   noun: "L bend",
   reference: "outside",
   fields: {
-    firstLeg: createLengthField("First leg", 500, 20),
-    secondLeg: createLengthField("Second leg", 400, 16),
-    angle: createAngleField("Angle", 90, 180),
-    radius: createRadiusField(100, 4),
+    firstLegMm: createLengthField("First leg", 500, 20),
+    secondLegMm: createLengthField("Second leg", 400, 16),
+    angleDeg: createAngleField("Angle", 90, 180),
+    radiusMm: createRadiusField(100, 4),
   },
 
-  getLimits({ angle, radius, halfDiameter }) {
-    const minMm = computeSetbackMm({ radiusMm: radius, angleDeg: angle }, "outside", halfDiameter);
+  getLimits({ angleDeg, radiusMm, halfDiameterMm }) {
+    const minMm = computeSetbackMm({ radiusMm, angleDeg }, "outside", halfDiameterMm);
     return [
-      { field: "firstLeg", minMm },
-      { field: "secondLeg", minMm },
+      { field: "firstLegMm", minMm },
+      { field: "secondLegMm", minMm },
     ];
   },
 
-  buildShape: ({ firstLeg, secondLeg, angle, radius }) => ({
+  buildShape: ({ firstLegMm, secondLegMm, angleDeg, radiusMm }) => ({
     viewRotationDeg: 0,
     segments: [
-      createStraight(firstLeg, "outside"),
-      createBend(radius, angle, "L"),
-      createStraight(secondLeg, "outside"),
+      createStraight(firstLegMm, "outside"),
+      createBend(radiusMm, angleDeg, "L"),
+      createStraight(secondLegMm, "outside"),
     ],
   }),
 
-  getFieldTargets: ({ segments }, { halfDiameter }) => ({
-    firstLeg: { dimension: createStraightDimension(segments, 0, "outside", halfDiameter) },
-    secondLeg: { dimension: createStraightDimension(segments, 2, "outside", halfDiameter) },
-    angle: { bendIndexes: "all" },
-    radius: { bendIndexes: "all" },
+  getFieldTargets: ({ segments }, { halfDiameterMm }) => ({
+    firstLegMm: { dimension: createStraightDimension(segments, 0, "outside", halfDiameterMm) },
+    secondLegMm: { dimension: createStraightDimension(segments, 2, "outside", halfDiameterMm) },
+    angleDeg: { bendIndexes: "all" },
+    radiusMm: { bendIndexes: "all" },
   }),
 };

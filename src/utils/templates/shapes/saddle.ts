@@ -8,59 +8,60 @@ function computeCornerRiseMm(radiusMm: number, centerAngleDeg: number): number {
   return radiusMm * (1 / cosDeg(centerAngleDeg / 2) - 1);
 }
 
-export const SADDLE: Template<"height" | "angle" | "centerDistance" | "run" | "radius"> = {
-  name: "Saddle",
-  noun: "saddle",
-  reference: "centerline",
-  fields: {
-    height: createLengthField("Saddle height", 200, 8),
-    angle: createAngleField("Center angle", 90, 90),
-    centerDistance: createLengthField("Center at", 500, 20),
-    run: createLengthField("Overall run", 1000, 40),
-    radius: createRadiusField(100, 4),
-  },
+export const SADDLE: Template<"heightMm" | "angleDeg" | "centerDistanceMm" | "runMm" | "radiusMm"> =
+  {
+    name: "Saddle",
+    noun: "saddle",
+    reference: "centerline",
+    fields: {
+      heightMm: createLengthField("Saddle height", 200, 8),
+      angleDeg: createAngleField("Center angle", 90, 90),
+      centerDistanceMm: createLengthField("Center at", 500, 20),
+      runMm: createLengthField("Overall run", 1000, 40),
+      radiusMm: createRadiusField(100, 4),
+    },
 
-  getLimits({ height, angle, centerDistance, radius }) {
-    const sideAngle = angle / 2;
-    const cornerRiseMm = computeCornerRiseMm(radius, angle);
-    const sideSetbackMm = radius * tanDeg(sideAngle / 2);
-    const minSlopeLengthMm = sideSetbackMm + radius * tanDeg(sideAngle);
-    const halfWidthMm = (height + cornerRiseMm) / tanDeg(sideAngle) + sideSetbackMm;
-    return [
-      { field: "height", minMm: minSlopeLengthMm * sinDeg(sideAngle) - cornerRiseMm },
-      { field: "centerDistance", minMm: halfWidthMm },
-      { field: "run", minMm: centerDistance + halfWidthMm },
-    ];
-  },
+    getLimits({ heightMm, angleDeg, centerDistanceMm, radiusMm }) {
+      const sideAngleDeg = angleDeg / 2;
+      const cornerRiseMm = computeCornerRiseMm(radiusMm, angleDeg);
+      const sideSetbackMm = radiusMm * tanDeg(sideAngleDeg / 2);
+      const minSlopeLengthMm = sideSetbackMm + radiusMm * tanDeg(sideAngleDeg);
+      const halfWidthMm = (heightMm + cornerRiseMm) / tanDeg(sideAngleDeg) + sideSetbackMm;
+      return [
+        { field: "heightMm", minMm: minSlopeLengthMm * sinDeg(sideAngleDeg) - cornerRiseMm },
+        { field: "centerDistanceMm", minMm: halfWidthMm },
+        { field: "runMm", minMm: centerDistanceMm + halfWidthMm },
+      ];
+    },
 
-  buildShape({ height, angle, centerDistance, run, radius }) {
-    const sideAngle = angle / 2;
-    const cornerHeightMm = height + computeCornerRiseMm(radius, angle);
-    const slopeRunMm = cornerHeightMm / tanDeg(sideAngle);
-    const slope = createStraight(cornerHeightMm / sinDeg(sideAngle), "apex");
-    const sideBend = createBend(radius, sideAngle, "L");
-    return {
-      viewRotationDeg: 0,
-      segments: [
-        createStraight(centerDistance - slopeRunMm, "apex"),
-        sideBend,
-        slope,
-        createBend(radius, angle, "R"),
-        slope,
-        sideBend,
-        createStraight(run - centerDistance - slopeRunMm, "apex"),
-      ],
-    };
-  },
+    buildShape({ heightMm, angleDeg, centerDistanceMm, runMm, radiusMm }) {
+      const sideAngleDeg = angleDeg / 2;
+      const cornerHeightMm = heightMm + computeCornerRiseMm(radiusMm, angleDeg);
+      const slopeRunMm = cornerHeightMm / tanDeg(sideAngleDeg);
+      const slope = createStraight(cornerHeightMm / sinDeg(sideAngleDeg), "apex");
+      const sideBend = createBend(radiusMm, sideAngleDeg, "L");
+      return {
+        viewRotationDeg: 0,
+        segments: [
+          createStraight(centerDistanceMm - slopeRunMm, "apex"),
+          sideBend,
+          slope,
+          createBend(radiusMm, angleDeg, "R"),
+          slope,
+          sideBend,
+          createStraight(runMm - centerDistanceMm - slopeRunMm, "apex"),
+        ],
+      };
+    },
 
-  getFieldTargets(layout, { height, centerDistance }) {
-    const crest = { x: centerDistance, y: height };
-    return {
-      height: { dimension: createRiseDimension(crest) },
-      angle: { bendIndexes: [1] },
-      centerDistance: { dimension: createRunDimension(layout, crest) },
-      run: { dimension: createRunDimension(layout, layout.endPoint), row: 2 },
-      radius: { bendIndexes: "all" },
-    };
-  },
-};
+    getFieldTargets(layout, { heightMm, centerDistanceMm }) {
+      const crest = { x: centerDistanceMm, y: heightMm };
+      return {
+        heightMm: { dimension: createRiseDimension(crest) },
+        angleDeg: { bendIndexes: [1] },
+        centerDistanceMm: { dimension: createRunDimension(layout, crest) },
+        runMm: { dimension: createRunDimension(layout, layout.endPoint), row: 2 },
+        radiusMm: { bendIndexes: "all" },
+      };
+    },
+  };

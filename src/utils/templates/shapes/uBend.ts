@@ -3,34 +3,34 @@ import { LENGTH_TOLERANCE_MM } from "../../geometry/tolerance";
 import { createBend, createStraight } from "../../project/segmentShapes";
 import { createLengthField, createRadiusField, type Template } from "../template";
 
-export const U_BEND: Template<"width" | "height" | "radius"> = {
+export const U_BEND: Template<"widthMm" | "heightMm" | "radiusMm"> = {
   name: "U bend",
   noun: "U bend",
   reference: "outside",
   fields: {
-    width: createLengthField("Width", 600, 24),
-    height: createLengthField("Height", 400, 16),
-    radius: createRadiusField(100, 4),
+    widthMm: createLengthField("Width", 600, 24),
+    heightMm: createLengthField("Height", 400, 16),
+    radiusMm: createRadiusField(100, 4),
   },
 
-  getLimits: ({ radius, halfDiameter }) => [
-    { field: "width", minMm: 2 * (radius + halfDiameter) },
-    { field: "height", minMm: radius + halfDiameter },
+  getLimits: ({ radiusMm, halfDiameterMm }) => [
+    { field: "widthMm", minMm: 2 * (radiusMm + halfDiameterMm) },
+    { field: "heightMm", minMm: radiusMm + halfDiameterMm },
   ],
 
-  buildShape({ width, height, radius, halfDiameter }) {
-    const leg = createStraight(height, "outside");
-    const corner = createBend(radius, 90, "L");
-    const isSemicircle = width - 2 * (radius + halfDiameter) <= LENGTH_TOLERANCE_MM;
+  buildShape({ widthMm, heightMm, radiusMm, halfDiameterMm }) {
+    const leg = createStraight(heightMm, "outside");
+    const corner = createBend(radiusMm, 90, "L");
+    const isSemicircle = widthMm - 2 * (radiusMm + halfDiameterMm) <= LENGTH_TOLERANCE_MM;
     const base = isSemicircle
-      ? [createBend(radius, 180, "L")]
-      : [corner, createStraight(width, "outside"), corner];
+      ? [createBend(radiusMm, 180, "L")]
+      : [corner, createStraight(widthMm, "outside"), corner];
     return { viewRotationDeg: 270, segments: [leg, ...base, leg] };
   },
 
   getFieldTargets: ({ bounds }) => ({
-    width: { dimension: createWidthDimension(bounds) },
-    height: { dimension: createHeightDimension(bounds) },
-    radius: { bendIndexes: "all" },
+    widthMm: { dimension: createWidthDimension(bounds) },
+    heightMm: { dimension: createHeightDimension(bounds) },
+    radiusMm: { bendIndexes: "all" },
   }),
 };
