@@ -10,3 +10,8 @@ textarea {
 ::selection {
   background: rgb(110 145 240 / 35%);
 }
+
+/* A phone keeps each Svg as a bitmap, and moves it without painting it again. */
+[role="img"] svg {
+  will-change: transform;
+}

@@ -66,6 +66,7 @@ export const FORM_SCENES: Record<string, Scene> = {
     settings: SIXTEENTHS,
   },
   "shape-hoop-radius": createShapeScene("Hoop", createFillStep({ "Centerline radius": "180" })),
+  "shape-diameter-check": createShapeScene("Hoop", "Create project"),
   "shape-error": createShapeScene("U bend", (page) => typeOnKeypad(page, "100")),
   benders: {
     benders: [

@@ -52,6 +52,16 @@ export const PROJECT_SCENES: Record<string, Scene> = {
   "editor-not-saved": { ...EDITOR, sql: FULL_STORAGE_SQL, steps: ROTATE },
   "editor-not-saved-leaving": { ...EDITOR, sql: FULL_STORAGE_SQL, steps: [...ROTATE, "Back"] },
   export: { ...EDITOR, steps: ["Export"] },
+  // An export starts on the next frame, so without frames it stays busy.
+  "export-busy": {
+    ...EDITOR,
+    steps: [
+      "Export",
+      "Project file, Opens in Bendmark on another phone",
+      (page) => page.evaluate("void (requestAnimationFrame = () => 0)"),
+      "Save",
+    ],
+  },
   "export-too-short": { ...createProjectScene(TOO_SHORT_PROJECT), steps: ["Export"] },
   marks: { ...createProjectScene(HANDRAIL, "marks"), steps: [/^B2,/] },
   "marks-middle": { ...createProjectScene(MIDDLE_HOOP, "marks"), settings: SIXTEENTHS },

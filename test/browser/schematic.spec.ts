@@ -66,6 +66,17 @@ test("a pinch keeps the point between the fingers stationary", async ({ page }) 
   expect(getDistance(await getTubePoint(page, ARC_FRACTION), focus)).toBeLessThan(6);
 });
 
+test("a label has its original size after a pinch", async ({ page }) => {
+  await openEditor(page);
+  const label = page.locator("svg text", { hasText: /^2$/ });
+  const getHeight = async () => (await label.boundingBox()).height;
+  const expectedHeight = await getHeight();
+
+  await spreadFingers(page, await getTubePoint(page, ARC_FRACTION));
+
+  await expect.poll(getHeight).toBeCloseTo(expectedHeight, 1);
+});
+
 test("a pinch selects nothing", async ({ page }) => {
   await openEditor(page);
 

@@ -1,10 +1,11 @@
-import { memo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useStore, type StoreApi } from "zustand";
 
 import { DrawingView } from "./DrawingView";
 import { useCanvasGestures } from "../../hooks/useCanvasGestures";
+import type { ZoomState } from "../../hooks/zoomController";
 import {
   buildSchematic,
   findTappedSegmentIndex,
@@ -12,18 +13,28 @@ import {
   type SchematicOptions,
 } from "../../utils/drawing/schematic";
 import type { Viewport } from "../../utils/drawing/viewport";
-import { applyZoom, type Zoom } from "../../utils/drawing/zoom";
+import { applyZoom, getRelativeZoom } from "../../utils/drawing/zoom";
 
 interface ZoomedDrawingProps {
   options: SchematicOptions;
   fittedViewport: Viewport;
-  zoomStore: StoreApi<Zoom>;
+  zoomStore: StoreApi<ZoomState>;
 }
 
 /** The only component that renders on each frame of a gesture. */
 function ZoomedDrawing({ options, fittedViewport, zoomStore }: ZoomedDrawingProps): ReactNode {
-  const viewport = applyZoom(fittedViewport, useStore(zoomStore));
-  return <DrawingView drawing={buildSchematic(options, viewport)} />;
+  const { shownZoom, drawnZoom } = useStore(zoomStore);
+  const drawing = useMemo(
+    () => buildSchematic(options, applyZoom(fittedViewport, drawnZoom)),
+    [options, fittedViewport, drawnZoom],
+  );
+  const { factor, offsetX, offsetY } = getRelativeZoom(drawnZoom, shownZoom);
+  const transform = [{ translateX: offsetX }, { translateY: offsetY }, { scale: factor }];
+  return (
+    <View collapsable={false} style={[styles.drawingLayer, { transform }]}>
+      <DrawingView drawing={drawing} />
+    </View>
+  );
 }
 
 interface Props extends SchematicOptions {
@@ -47,4 +58,8 @@ export const ZoomableSchematic = memo(function ZoomableSchematic({
       </View>
     </GestureDetector>
   );
+});
+
+const styles = StyleSheet.create({
+  drawingLayer: { flex: 1, transformOrigin: "top left", pointerEvents: "none" },
 });

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { convertToPart, convertToScreen } from "./viewport";
-import { applyZoom, FIT_ZOOM, interpolateToFit, panZoom, scaleZoom } from "./zoom";
+import { applyZoom, FIT_ZOOM, getRelativeZoom, interpolateToFit, panZoom, scaleZoom } from "./zoom";
 import { createDecimalArbitrary, SEEDED_RUNS } from "../../../test/builders/arbitraries";
 
 const VIEWPORT = { scale: 0.4, origin: { x: 60, y: 240 } };
@@ -53,5 +53,20 @@ describe("interpolateToFit", () => {
     expect(applyZoom(VIEWPORT, interpolateToFit(ZOOM, progress))).toEqual(
       applyZoom(VIEWPORT, expectedZoom),
     );
+  });
+});
+
+describe("getRelativeZoom", () => {
+  it("moves a drawing to where the later zoom would draw it", () => {
+    const viewport = { scale: 1, origin: { x: 10, y: 20 } };
+    const drawnZoom = { factor: 2, offsetX: -30, offsetY: 5 };
+    const shownZoom = { factor: 3, offsetX: 40, offsetY: -60 };
+
+    const transformed = applyZoom(
+      applyZoom(viewport, drawnZoom),
+      getRelativeZoom(drawnZoom, shownZoom),
+    );
+
+    expect(transformed).toEqual({ scale: 3, origin: { x: 70, y: 0 } });
   });
 });

@@ -5,6 +5,9 @@ import type { Point } from "../geometry/point";
 const MIN_FACTOR = 0.5;
 /** Android keeps path coordinates as 32-bit floats. */
 const MAX_FACTOR = 100;
+/** Past these, a scaled or shifted drawing shows blur or an undrawn edge. */
+const MAX_REUSE_FACTOR = 1.12;
+const MAX_REUSE_OFFSET = 36;
 
 /** The user's pinch and pan, applied to the fitted picture: screen = fitted × factor + offset. */
 export interface Zoom {
@@ -50,4 +53,23 @@ export function interpolateToFit(zoom: Zoom, progress: number): Zoom {
     offsetX: zoom.offsetX * remainder,
     offsetY: zoom.offsetY * remainder,
   };
+}
+
+/** The zoom that turns a picture drawn at `from` into the picture at `to`. */
+export function getRelativeZoom(from: Zoom, to: Zoom): Zoom {
+  const factor = to.factor / from.factor;
+  return {
+    factor,
+    offsetX: to.offsetX - factor * from.offsetX,
+    offsetY: to.offsetY - factor * from.offsetY,
+  };
+}
+
+/** Whether the picture drawn at `from` can stand in for the one at `to` during a gesture. */
+export function canReuseDrawing(from: Zoom, to: Zoom): boolean {
+  const { factor, offsetX, offsetY } = getRelativeZoom(from, to);
+  return (
+    Math.max(factor, 1 / factor) <= MAX_REUSE_FACTOR &&
+    Math.hypot(offsetX, offsetY) <= MAX_REUSE_OFFSET
+  );
 }
