@@ -2,12 +2,11 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { SaveFailureBanner } from "../../../src/components/editor/SaveFailureBanner";
+import { MarksActionBar } from "../../../src/components/marks/MarksActionBar";
 import { MarksLayout } from "../../../src/components/marks/MarksLayout";
 import { MarksTable } from "../../../src/components/marks/MarksTable";
 import { TapeStrip } from "../../../src/components/marks/TapeStrip";
 import { TooShortState } from "../../../src/components/marks/TooShortState";
-import { ActionBar } from "../../../src/components/ui/ActionBar";
-import { ActionButton } from "../../../src/components/ui/ActionButton";
 import { IconAction } from "../../../src/components/ui/IconAction";
 import { ScreenFrame } from "../../../src/components/ui/ScreenFrame";
 import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
@@ -44,16 +43,7 @@ export default function MarksScreen(): ReactNode {
   ) : (
     <TooShortState />
   );
-  const actionBar = plan && plan.steps.length > 0 && (
-    <ActionBar>
-      <ActionButton
-        fillsRow
-        label="Bend step by step"
-        icon="play"
-        onPress={() => router.navigate(`/projects/${id}/steps`)}
-      />
-    </ActionBar>
-  );
+  const actionBar = plan && plan.steps.length > 0 && <MarksActionBar plan={plan} />;
   return (
     <ScreenFrame>
       <MarksLayout header={header} table={table} actionBar={actionBar} />

@@ -34,7 +34,7 @@ export function EditorCanvas(): ReactNode {
   );
 
   // Above the Segment editor there is no room for dimension lines, so a caption gives the size.
-  const { isWide } = useWindowClass();
+  const { isWide, isShort } = useWindowClass();
   const isCompact = useEditor((state) => state.isSegmentEditorOpen) && !isWide;
   const captions = layout.hasTooShortStraight
     ? []
@@ -58,7 +58,7 @@ export function EditorCanvas(): ReactNode {
             size={size}
             format={format}
             showsSegmentNumbers
-            maxLabelCount={MAX_LABEL_COUNT}
+            maxLabelCount={isCompact && isShort ? 1 : MAX_LABEL_COUNT}
             showsOverallSize={!isCompact}
             controlsSize={HISTORY_CONTROLS_SIZE}
             captionHeight={captions.length * TYPOGRAPHY.captionStrong.lineHeight}

@@ -12,6 +12,7 @@ import { ActionButton } from "../ui/ActionButton";
 
 function EditorToolbar(): ReactNode {
   const addSegment = useAddSegment();
+  const isEmpty = useEditor((state) => state.project.segments.length === 0);
   const projectId = useEditor((state) => state.project.id);
   return (
     <ActionBar>
@@ -20,7 +21,7 @@ function EditorToolbar(): ReactNode {
         label="Straight"
         accessibilityLabel="Add straight"
         icon="plus"
-        tone="tonal"
+        tone={isEmpty ? "primary" : "tonal"}
         onPress={() => addSegment("straight")}
       />
       <ActionButton
@@ -35,6 +36,7 @@ function EditorToolbar(): ReactNode {
         fillsRow
         label="Marks"
         icon="ruler"
+        tone={isEmpty ? "tonal" : "primary"}
         onPress={() => router.navigate(`/projects/${projectId}/marks`)}
       />
     </ActionBar>

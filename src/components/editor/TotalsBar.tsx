@@ -62,7 +62,18 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   total: { gap: 6 },
-  subtotals: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg },
-  blank: { minWidth: 104 },
-  blankLabel: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.sm },
+  subtotals: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+  blank: { minWidth: 104, alignItems: "flex-end" },
+  blankLabel: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
 }));

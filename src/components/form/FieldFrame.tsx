@@ -30,7 +30,9 @@ export function FieldFrame({ label, isActive, hasError, isNarrow, children }: Pr
   const frameRef = useRef<View>(null);
   const revealField = use(RevealFieldContext);
   useEffect(() => {
-    if (isActive && frameRef.current) revealField?.(frameRef.current);
+    if (!isActive) return;
+    revealField?.(frameRef.current);
+    return () => revealField?.(null);
   }, [isActive, revealField]);
 
   // The label keeps its line above the input at a larger text size, and in a narrow field its size.

@@ -16,20 +16,24 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactNode
   const activeFieldRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: Infinity });
 
-  const revealField = useCallback((field: View): void => {
+  const revealField = useCallback((field: View | null): void => {
     activeFieldRef.current = field;
-    if (!contentRef.current) return;
+    if (!field || !contentRef.current) return;
     field.measureLayout(contentRef.current, (_left, fieldTop, _width, fieldHeight) => {
       const { top, height } = viewportRef.current;
       const y = clamp(top, fieldTop + fieldHeight + MESSAGE_HEIGHT - height, fieldTop - SPACING.xs);
-      if (y !== top) scrollRef.current?.scrollTo({ y });
+      if (y !== top) scrollRef.current?.scrollTo({ y, animated: false });
     });
   }, []);
+
+  function revealActiveField(): void {
+    revealField(activeFieldRef.current);
+  }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const hasShrunk = nativeEvent.layout.height < viewportRef.current.height;
     viewportRef.current.height = nativeEvent.layout.height;
-    if (hasShrunk && activeFieldRef.current) revealField(activeFieldRef.current);
+    if (hasShrunk) revealActiveField();
   }
 
   return (
@@ -38,6 +42,7 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactNode
         ref={scrollRef}
         contentRef={contentRef}
         onLayout={handleLayout}
+        onContentSizeChange={revealActiveField}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => {
           viewportRef.current.top = nativeEvent.contentOffset.y;

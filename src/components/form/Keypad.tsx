@@ -17,12 +17,14 @@ const ROW_HEIGHT = 55;
 
 interface KeyProps {
   definition: KeyDefinition;
+  hasPrimaryKey: boolean;
   onAction(action: KeyAction): void;
 }
 
-const Key = memo(function Key({ definition, onAction }: KeyProps): ReactNode {
+const Key = memo(function Key({ definition, hasPrimaryKey, onAction }: KeyProps): ReactNode {
   const styles = useStyles();
-  const { label, spokenLabel = label, icon, tone, action, longPressAction } = definition;
+  const { label, spokenLabel = label, icon, action, longPressAction } = definition;
+  const tone = definition.tone === "primary" && !hasPrimaryKey ? "function" : definition.tone;
   return (
     <Touchable
       label={spokenLabel}
@@ -46,8 +48,19 @@ const Key = memo(function Key({ definition, onAction }: KeyProps): ReactNode {
   );
 });
 
+interface Props extends KeypadController {
+  /** False where another button is the main action. */
+  hasPrimaryKey?: boolean;
+}
+
 /** The app's own number pad: system pads have no slash and would cover the drawing. */
-export function Keypad({ field, isLastField, goToNext, finish }: KeypadController): ReactNode {
+export function Keypad({
+  field,
+  isLastField,
+  goToNext,
+  finish,
+  hasPrimaryKey = true,
+}: Props): ReactNode {
   const styles = useStyles();
   const { isShort, isLandscapePhone } = useWindowClass();
   const { rows, sideKey } = getKeyGrid(field.keypadLayout, isLastField, isLandscapePhone ? 3 : 4);
@@ -64,12 +77,17 @@ export function Keypad({ field, isLastField, goToNext, finish }: KeypadControlle
         {rows.map((definitions, rowIndex) => (
           <View key={rowIndex} style={[styles.row, { height }]}>
             {definitions.map((definition) => (
-              <Key key={definition.label} definition={definition} onAction={runAction} />
+              <Key
+                key={definition.label}
+                definition={definition}
+                hasPrimaryKey={hasPrimaryKey}
+                onAction={runAction}
+              />
             ))}
           </View>
         ))}
       </View>
-      {sideKey && <Key definition={sideKey} onAction={runAction} />}
+      {sideKey && <Key definition={sideKey} hasPrimaryKey={hasPrimaryKey} onAction={runAction} />}
     </View>
   );
 }

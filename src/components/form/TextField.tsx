@@ -73,8 +73,10 @@ const styles = StyleSheet.create({
   // Scrolled text would run through the label if the input reached under it.
   multiline: {
     marginTop: INPUT_STYLE.paddingTop,
+    marginBottom: SPACING.sm,
     paddingTop: 2,
-    minHeight: 64,
+    paddingBottom: 0,
+    minHeight: 46,
     maxHeight: 140,
     textAlignVertical: "top",
   },

@@ -37,7 +37,12 @@ export function MarksSetup({ plan }: { plan: BendPlan }): ReactNode {
           value={markOrigin}
           onChange={(origin) => updateProject({ markOrigin: origin })}
         />
-        {markOrigin === "middle" && <HelpText text={describeMiddleMark(plan, format)} />}
+        {markOrigin === "middle" && (
+          <View>
+            <HelpText text={describeMiddleMark(plan, format)} />
+            <HelpText text="Bend from there outward, in the order below." />
+          </View>
+        )}
       </Section>
       <BenderUpdateNotice
         bender={bender}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useLengthFormat } from "../../hooks/useAppStores";
 import { buildMeasuredPart } from "../../utils/drawing/measuredPart";
@@ -9,10 +10,13 @@ import { formatNumberWithUnit } from "../../utils/units/numberInput";
 import type { LengthFormat } from "../../utils/units/units";
 import { Canvas } from "../schematic/Canvas";
 import { DrawingView } from "../schematic/DrawingView";
+import { DISABLED_OPACITY } from "../theme/tokens";
 
 interface Props {
   template: Template;
   result: TemplateResult | null;
+  /** Whether `result` predates the typed values, which are invalid. */
+  isOutdated: boolean;
   activeFieldName: string | null;
 }
 
@@ -35,14 +39,16 @@ function listMeasurements(
 /** The dimensioned drawing of a template, with the active field's measurement highlighted. */
 export function ShapeCanvas(props: Props): ReactNode {
   const measurements = listMeasurements(props, useLengthFormat());
-  const { template, result } = props;
+  const { template, result, isOutdated } = props;
   return (
     <Canvas label={`${template.name} with its measurements`}>
       {(size) =>
         result && (
-          <DrawingView
-            drawing={buildMeasuredPart(result.part, result.layout, measurements, size)}
-          />
+          <View style={[StyleSheet.absoluteFill, isOutdated && { opacity: DISABLED_OPACITY }]}>
+            <DrawingView
+              drawing={buildMeasuredPart(result.part, result.layout, measurements, size)}
+            />
+          </View>
         )
       }
     </Canvas>

@@ -58,7 +58,12 @@ export function ShapeForm({ template, details, onBack, onCreate }: Props): React
           />
         )}
       </ScreenHeader>
-      <ShapeCanvas template={template} result={drawnResult} activeFieldName={numbers.activeName} />
+      <ShapeCanvas
+        template={template}
+        result={drawnResult}
+        isOutdated={numbers.output === null}
+        activeFieldName={numbers.activeName}
+      />
       <ShapeSummary
         result={numbers.output}
         asksDiameter={numbers.activeName === "outerDiameterMm"}
@@ -77,7 +82,7 @@ export function ShapeForm({ template, details, onBack, onCreate }: Props): React
         <FieldRow fields={fields.slice(0, firstRowLength)} />
         {fields.length > firstRowLength && <FieldRow fields={fields.slice(firstRowLength)} />}
       </ScrollView>
-      {numbers.keypad && <Keypad {...numbers.keypad} />}
+      {numbers.keypad && <Keypad {...numbers.keypad} hasPrimaryKey={false} />}
       {!isButtonInHeader && (
         <ActionButton
           label="Create project"

@@ -5,6 +5,7 @@ import { ProjectActions } from "./ProjectActions";
 import { ProjectCard } from "./ProjectCard";
 import type { StoredRecord } from "../../api/database/storedRecord";
 import { useProjectQuery } from "../../hooks/useProjectQuery";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import type { Project } from "../../utils/project/schema";
 import { READABLE_COLUMN, SPACING } from "../theme/tokens";
 import { ActionButton } from "../ui/ActionButton";
@@ -24,6 +25,7 @@ export const ProjectList = memo(function ProjectList({
 }: Props): ReactNode {
   const { query, records, loadNextPage } = useProjectQuery(searchText);
   const [menuRecord, setMenuRecord] = useState<StoredRecord<Project> | null>(null);
+  const { isShort } = useWindowClass();
   const listRef = useRef<FlatList>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -45,7 +47,7 @@ export const ProjectList = memo(function ProjectList({
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyState
-            icon="magnify"
+            icon={isShort ? undefined : "magnify"}
             title="No matches"
             text="No project fits this search and these filters."
           >

@@ -36,6 +36,11 @@ export function BendInstructions({ plan: { project, warnings }, bend, cue }: Pro
   const { distance, side } = formatTapeReading(bend.machineMarkMm, project.markOrigin, format);
   return (
     <>
+      {describeWarnings(getWarningsOfBend(warnings, bend.bendIndex), project, format).map(
+        ({ text }) => (
+          <Notice key={text} tone="warning" text={text} />
+        ),
+      )}
       {cue && (
         <View style={styles.cue}>
           <AppIcon name={CUE_ICONS[cue.kind]} color="warning" />
@@ -62,11 +67,6 @@ export function BendInstructions({ plan: { project, warnings }, bend, cue }: Pro
           bend.bendToDeg === bend.angleDeg ? null : `springs back to ${formatAngle(bend.angleDeg)}`
         }
       />
-      {describeWarnings(getWarningsOfBend(warnings, bend.bendIndex), project, format).map(
-        ({ text }) => (
-          <Notice key={text} tone="warning" text={text} />
-        ),
-      )}
     </>
   );
 }

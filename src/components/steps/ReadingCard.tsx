@@ -47,7 +47,7 @@ export function ReadingCard({ label, value, unit, note, emphasis = "primary" }: 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.sm },
-  shortContent: { paddingTop: 6, paddingBottom: 2 },
+  shortContent: { paddingTop: 6, paddingBottom: SPACING.xs },
   reading: {
     flexDirection: "row",
     flexWrap: "wrap",

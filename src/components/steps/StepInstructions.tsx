@@ -49,7 +49,7 @@ export function StepInstructions({ plan, workStep }: Props): ReactNode {
             <AppText
               color="onSurfaceVariant"
               style={styles.count}
-            >{`${workStep.bentCount} of ${plan.steps.length}`}</AppText>
+            >{`of ${plan.steps.length}`}</AppText>
           </>
         )}
       </View>

@@ -6,6 +6,7 @@ import { StepInstructions } from "./StepInstructions";
 import { goBack } from "../../hooks/goBack";
 import { useBackButton } from "../../hooks/useBackButton";
 import type { BendPlan } from "../../utils/marks/bendPlan";
+import { getWarningsOfBend } from "../../utils/marks/bendWarnings";
 import { getWorkStepTitle, listWorkSteps } from "../../utils/marks/workSteps";
 import { ActionBar } from "../ui/ActionBar";
 import { ActionButton } from "../ui/ActionButton";
@@ -20,6 +21,10 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
   const [workStep, nextStep] = workSteps.slice(stepIndex);
   if (!workStep) return null;
 
+  // The drawing gives up the height that a warning takes from the readings.
+  const hasWarning =
+    workStep.kind === "bend" &&
+    getWarningsOfBend(plan.warnings, workStep.bend.bendIndex).length > 0;
   const drawingPane = (
     <>
       <StepHeader title={plan.project.name} stepIndex={stepIndex} stepCount={workSteps.length} />
@@ -61,7 +66,13 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
       </ActionBar>
     </>
   );
-  return <SplitLayout drawingPane={drawingPane} controlPane={controlPane} controlHeight={1.85} />;
+  return (
+    <SplitLayout
+      drawingPane={drawingPane}
+      controlPane={controlPane}
+      controlHeight={hasWarning ? 3.2 : 1.85}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ backButton: { minWidth: 100 } });

@@ -8,3 +8,5 @@ export const TOUCH_TARGET = 48;
 export const READABLE_COLUMN = { width: "100%", maxWidth: 640, alignSelf: "center" } as const;
 
 export const MOTION_DURATION_MS = 200;
+
+export const DISABLED_OPACITY = 0.38;

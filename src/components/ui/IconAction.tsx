@@ -4,7 +4,7 @@ import { IconButton } from "react-native-paper";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import type { ColorName } from "../theme/colors";
-import { TOUCH_TARGET } from "../theme/tokens";
+import { DISABLED_OPACITY, TOUCH_TARGET } from "../theme/tokens";
 
 interface Props {
   icon: IconName;
@@ -21,11 +21,12 @@ export function IconAction({ icon, label, onPress, color, isDisabled }: Props): 
       accessibilityLabel={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isDisabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   button: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: TOUCH_TARGET / 2 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { DISABLED_OPACITY } from "../theme/tokens";
+
 interface Props extends PressableProps {
   /** What a screen reader speaks. */
   label: string;
@@ -28,5 +30,5 @@ export function Touchable({ label, style, disabled, ...pressableProps }: Props):
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.55 },
-  disabled: { opacity: 0.38 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

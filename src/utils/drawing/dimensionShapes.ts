@@ -41,7 +41,7 @@ export function buildLabel(
   const halfHeight = Math.abs((sinDeg(rotationDeg) * straightLength) / 2) + LABEL_RADIUS;
   const data = buildCapsulePath(center, LABEL_RADIUS, straightLength, rotationDeg);
   return {
-    textBounds: createScreenBounds(center, halfWidth, halfHeight),
+    occupiedAreas: [createScreenBounds(center, halfWidth, halfHeight)],
     shapes: [
       { kind: "path", data, fill: isHighlighted ? "selection" : "background" },
       {
@@ -50,7 +50,7 @@ export function buildLabel(
         center,
         rotationDeg,
         fontSize: FONT_SIZE,
-        fill: isHighlighted ? "onSelection" : "dimension",
+        fill: isHighlighted ? "onSelection" : "label",
       },
     ],
   };
@@ -105,5 +105,11 @@ export function buildDimension(
     isLineCovered ? LABEL_RADIUS + 1 : 0,
   );
   const label = buildLabel(labelCenter, getTextRotationDeg(dimension), style);
-  return { textBounds: label.textBounds, shapes: [lines, points, ...label.shapes] };
+  const endAreas = [lineStart, lineEnd].map((point) =>
+    createScreenBounds(point, EXTENSION_OVERHANG, EXTENSION_OVERHANG),
+  );
+  return {
+    occupiedAreas: [...label.occupiedAreas, ...endAreas],
+    shapes: [lines, points, ...label.shapes],
+  };
 }

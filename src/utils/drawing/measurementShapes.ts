@@ -69,7 +69,16 @@ function buildAngleShapes(scene: Scene, bend: BendLayout, style: LabelStyle): Sh
   return [
     { kind: "path", data: unbentData, stroke: "dimension", strokeWidth: 1.25, dashArray: "5 4" },
     { kind: "path", data: arcData, stroke: "selection", strokeWidth: 1.5 },
-    ...buildLabel(getArcPoint(getMiddleHeadingDeg(bend)), 0, style).shapes,
+    ...buildLabel(
+      getScreenPointBeside(
+        scene,
+        corner,
+        getMiddleHeadingDeg(bend),
+        ANGLE_ARC_RADIUS + ROW_SPACING,
+      ),
+      0,
+      style,
+    ).shapes,
   ];
 }
 

@@ -13,10 +13,10 @@ export interface Scene {
   viewport: Viewport;
 }
 
-/** Shapes that include a text, with the screen area that segment labels must not cover. */
+/** Shapes that include a text, with the screen areas that segment labels must not cover. */
 export interface Annotation {
   shapes: Shape[];
-  textBounds: Bounds;
+  occupiedAreas: Bounds[];
 }
 
 /** The tube is drawn at its true diameter unless that is too thin to see. */

@@ -36,10 +36,10 @@ import { formatLength, formatLengthWithUnit } from "../units/formatLength";
 import type { LengthFormat } from "../units/units";
 
 /** Distances from the tube, in dp. */
-const SELECTED_DIMENSION_DISTANCE = 20;
-const OVERALL_DIMENSION_DISTANCE = 42;
+const INNER_DIMENSION_DISTANCE = 18;
+const OUTER_DIMENSION_DISTANCE = 42;
 const LABEL_INSET = 33;
-const OVERALL_DIMENSION_INSET = 65;
+const DIMENSION_LABEL_INSET = 23;
 const MAX_TAP_DISTANCE = 24;
 
 /** On a very low canvas the part takes priority over the labels around it. */
@@ -86,16 +86,21 @@ function findSelectedDimension({
   );
 }
 
-function getInsets({ size, showsOverallSize, captionHeight = 0 }: SchematicOptions): Insets {
+/** The overall dimensions lie outside the segment numbers. */
+function getOverallDistance({ showsSegmentNumbers }: SchematicOptions): number {
+  return showsSegmentNumbers ? OUTER_DIMENSION_DISTANCE : INNER_DIMENSION_DISTANCE;
+}
+
+function getInsets(options: SchematicOptions): Insets {
+  const { size, showsOverallSize, captionHeight = 0 } = options;
+  const dimensionInset = getOverallDistance(options) + DIMENSION_LABEL_INSET;
   const verticalInset = Math.min(LABEL_INSET, MAX_INSET_RATIO * size.height);
   const insets = {
     ...createUniformInsets(LABEL_INSET),
     top: verticalInset + captionHeight,
     bottom: verticalInset,
   };
-  return showsOverallSize
-    ? { ...insets, right: OVERALL_DIMENSION_INSET, bottom: OVERALL_DIMENSION_INSET }
-    : insets;
+  return showsOverallSize ? { ...insets, right: dimensionInset, bottom: dimensionInset } : insets;
 }
 
 function isClearOfControls(
@@ -103,7 +108,7 @@ function isClearOfControls(
   viewport: Viewport,
   { width, height }: Size,
 ): boolean {
-  const clearanceMm = (height / 2 + OVERALL_DIMENSION_DISTANCE) / viewport.scale;
+  const clearanceMm = (height / 2 + OUTER_DIMENSION_DISTANCE) / viewport.scale;
   return [height / 2, width - height / 2].every(
     (x) =>
       findNearestSegmentIndex(
@@ -129,7 +134,7 @@ export function fitSchematic(options: SchematicOptions): Viewport {
 
   const below = fitViewport(bounds, size, {
     ...insets,
-    top: Math.max(insets.top, controlsSize.height + SELECTED_DIMENSION_DISTANCE),
+    top: Math.max(insets.top, controlsSize.height + INNER_DIMENSION_DISTANCE),
   });
   const beside = fitViewport(bounds, size, {
     ...insets,
@@ -146,7 +151,7 @@ function buildAnnotations(scene: Scene, options: SchematicOptions): Annotation[]
     const width = createWidthDimension(layout.bounds);
     const height = createHeightDimension(layout.bounds);
     const style = {
-      distance: OVERALL_DIMENSION_DISTANCE,
+      distance: getOverallDistance(options),
       isHighlighted: false,
       ends: "ticks",
     } as const;
@@ -164,7 +169,7 @@ function buildAnnotations(scene: Scene, options: SchematicOptions): Annotation[]
     annotations.push(
       buildDimension(scene, selected, {
         text,
-        distance: SELECTED_DIMENSION_DISTANCE,
+        distance: INNER_DIMENSION_DISTANCE,
         isHighlighted: true,
         ends: "dots",
       }),
@@ -214,7 +219,7 @@ export function buildSchematic(
     maxX: controlsSize.width,
     maxY: controlsSize.height,
   };
-  const obstacles = [controlsBounds, ...annotations.map(({ textBounds }) => textBounds)];
+  const obstacles = [controlsBounds, ...annotations.flatMap(({ occupiedAreas }) => occupiedAreas)];
   return {
     ...size,
     shapes: [

@@ -1,5 +1,5 @@
 import { clamp } from "../clamp";
-import { buildPolygonPath } from "./pathData";
+import { buildCapsulePath, buildPolygonPath } from "./pathData";
 import {
   createScreenBounds,
   getScreenPointBeside,
@@ -33,7 +33,7 @@ export function buildStartMarker(scene: Scene): Annotation {
     : { x: arrowCenter.x + TEXT_HALF_WIDTH + 9, y: arrowCenter.y };
 
   return {
-    textBounds: createScreenBounds(center, TEXT_HALF_WIDTH, TEXT_HALF_HEIGHT),
+    occupiedAreas: [createScreenBounds(center, TEXT_HALF_WIDTH, TEXT_HALF_HEIGHT)],
     shapes: [
       {
         kind: "path",
@@ -41,6 +41,16 @@ export function buildStartMarker(scene: Scene): Annotation {
         fill: "start",
         stroke: "background",
         strokeWidth: 1,
+      },
+      {
+        kind: "path",
+        data: buildCapsulePath(
+          center,
+          TEXT_HALF_HEIGHT,
+          2 * (TEXT_HALF_WIDTH - TEXT_HALF_HEIGHT),
+          0,
+        ),
+        fill: "background",
       },
       { kind: "text", text: "START", center, fontSize: 10.5, fill: "start" },
     ],

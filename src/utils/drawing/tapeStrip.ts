@@ -2,13 +2,14 @@ import type { Drawing, Shape } from "./drawing";
 import { buildLinePath, buildPolygonPath, buildRectanglePath } from "./pathData";
 import { buildRulerShapes } from "./ruler";
 import { convertToStripX, createStripScale, type StripScale, type StripWindow } from "./stripScale";
-import { ALLOWANCE_DASHES } from "./tubeShapes";
+import type { Point } from "../geometry/point";
 import type { BendPlan } from "../marks/bendPlan";
 import { formatBendLabel, type BendStep } from "../marks/bendSteps";
 import type { Units } from "../units/units";
 
 export const TAPE_STRIP_HEIGHT = 80;
 
+const HATCH_SPACING = 5;
 const LABEL_Y = 9;
 const BLANK_TOP = 26;
 const BLANK_BOTTOM = 46;
@@ -29,35 +30,42 @@ function buildMarkPath(tapeMm: number, overhang: number, scale: StripScale): str
   return buildLinePath({ x, y: BLANK_TOP - overhang }, { x, y: BLANK_BOTTOM + overhang });
 }
 
-/** The blank, with its allowances dashed as in the schematic. */
+/** Diagonal lines over the part of a span that lies within the window. */
+function buildHatchPath(fromMm: number, toMm: number, scale: StripScale): string {
+  const left = Math.max(convertToStripX(Math.min(fromMm, toMm), scale), 0);
+  const right = Math.min(convertToStripX(Math.max(fromMm, toMm), scale), scale.windowWidth);
+  const height = BLANK_BOTTOM - BLANK_TOP;
+  let data = "";
+  if (left >= right) return data;
+  for (let bottomX = left - height; bottomX < right; bottomX += HATCH_SPACING) {
+    const getPoint = (x: number): Point => ({ x, y: BLANK_BOTTOM - (x - bottomX) });
+    data += buildLinePath(
+      getPoint(Math.max(bottomX, left)),
+      getPoint(Math.min(bottomX + height, right)),
+    );
+  }
+  return data;
+}
+
+/** The blank, with its allowances hatched. */
 function buildBlankShapes({ trimMarks }: BendPlan, scale: StripScale): Shape[] {
-  const y = (BLANK_TOP + BLANK_BOTTOM) / 2;
-  const allowancesData = trimMarks
-    .map(({ blankEndMm, trimMm }) =>
-      buildLinePath(
-        { x: convertToStripX(trimMm, scale), y },
-        { x: convertToStripX(blankEndMm, scale), y },
-      ),
-    )
-    .join("");
-  const strokeWidth = BLANK_BOTTOM - BLANK_TOP;
+  const blankData = buildSpanPath(scale.minTapeMm, scale.maxTapeMm, scale);
+  const buildAllowances = (buildPath: typeof buildSpanPath): string =>
+    trimMarks.map(({ blankEndMm, trimMm }) => buildPath(blankEndMm, trimMm, scale)).join("");
   return [
+    { kind: "path", data: blankData, fill: "tube" },
+    { kind: "path", data: buildAllowances(buildSpanPath), fill: "background" },
     {
       kind: "path",
-      data: buildSpanPath(scale.minTapeMm, scale.maxTapeMm, scale),
-      fill: "tube",
+      data: blankData + buildAllowances(buildHatchPath),
       stroke: "tubeEdge",
-      strokeWidth: 1,
-    },
-    { kind: "path", data: allowancesData, stroke: "background", strokeWidth },
-    {
-      kind: "path",
-      data: allowancesData,
-      stroke: "tubeEdge",
-      strokeWidth,
-      dashArray: ALLOWANCE_DASHES,
+      strokeWidth: 1.25,
     },
   ];
+}
+
+function buildMiddleMarkShape(scale: StripScale): Shape {
+  return { kind: "path", data: buildMarkPath(0, 6, scale), stroke: "mark", strokeWidth: 2.5 };
 }
 
 function buildBendShapes(
@@ -138,6 +146,7 @@ export function buildTapeStrip(
       ...buildBlankShapes(plan, scale),
       ...buildBendShapes(steps, highlightedBendIndex, scale),
       ...(project.bender ? buildMachineMarkShapes(steps, scale) : []),
+      ...(project.markOrigin === "middle" ? [buildMiddleMarkShape(scale)] : []),
       ...buildRulerShapes(scale, RULER_TOP, units),
       ...buildBendLabels(steps, highlightedBendIndex, scale),
     ],

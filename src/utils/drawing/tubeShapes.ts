@@ -7,12 +7,12 @@ import { movePoint, type Point } from "../geometry/point";
 import { getMiddleHeadingDeg, getMiddlePoint } from "../geometry/segmentPoints";
 
 export const CENTERLINE_DASHES = "9 3 2 3";
-export const ALLOWANCE_DASHES = "1.5 2.5";
+const ALLOWANCE_DASHES = "1.5 2.5";
 
 const EDGE_WIDTH = 1.25;
 const TICK_OVERHANG = 5;
 /** A bend shorter than this on screen gets only its center tick; three would merge. */
-const MIN_THREE_TICK_LENGTH = 7;
+const MIN_THREE_TICK_LENGTH = 10;
 
 /** The two physical ends of the blank, past the allowances. */
 export function getBlankEnds(
@@ -102,6 +102,7 @@ export function buildHighlightShapes(scene: Scene, segments: readonly SegmentLay
   return [
     { kind: "path", data, stroke: "selectionHalo", strokeWidth: tubeWidth + 2 * TICK_OVERHANG },
     { kind: "path", data, stroke: "selection", strokeWidth: tubeWidth },
+    { kind: "path", data, stroke: "centerline", strokeWidth: 1, dashArray: CENTERLINE_DASHES },
     { kind: "path", data: buildTicksPath(scene, segments), stroke: "label", strokeWidth: 1.75 },
   ];
 }
