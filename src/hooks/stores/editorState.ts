@@ -76,11 +76,12 @@ export function createEditorStore(
       const project = getShownProject(session);
       const hasChanged = project !== get().project;
       const layout = hasChanged ? computeLayout(project) : get().layout;
+      const hasLostSegment = project.segments.length < get().project.segments.length;
       set({
         session,
         project,
         layout,
-        isSegmentEditorOpen: isEditing && session.selectedSegmentId !== null,
+        isSegmentEditorOpen: isEditing && !hasLostSegment && session.selectedSegmentId !== null,
       });
       if (hasChanged) autosave.schedule(project);
     }

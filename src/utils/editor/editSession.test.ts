@@ -147,8 +147,9 @@ describe("a new segment", () => {
     expect(getShownProject(session).segments.at(-1)).toEqual({ ...bend, angleDeg: 45 });
   });
 
-  it("leaves no selection when it is undone", () => {
-    expect(undoEdit(addedSession).selectedSegmentId).toBeNull();
+  it("leaves the previous segment selected when it is undone", () => {
+    const { selectedSegmentId, committedProject } = undoEdit(addedSession);
+    expect(selectedSegmentId).toBe(committedProject.segments[2]!.id);
   });
 
   it.each<[string, Transition]>([

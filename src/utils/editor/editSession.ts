@@ -80,6 +80,14 @@ export function selectSegment(session: EditSession, segmentId: string | null): E
   return { ...commitPreview(session), selectedSegmentId: segmentId, addedSegmentId: null };
 }
 
+/** What to select once a segment is removed, so that the next one is inserted in its position. */
+export function getPreviousSegmentId(
+  { segments }: Project,
+  segmentId: string | null,
+): string | null {
+  return segments.find((_, index) => segments[index + 1]?.id === segmentId)?.id ?? null;
+}
+
 function restorePatches(
   session: EditSession,
   patches: Patch[],
@@ -88,7 +96,13 @@ function restorePatches(
 ): EditSession {
   const project = updateTimestamp(applyPatches(session.committedProject, patches));
   const hasSegment = project.segments.some((segment) => segment.id === segmentId);
-  return { ...createSession(project), history, selectedSegmentId: hasSegment ? segmentId : null };
+  return {
+    ...createSession(project),
+    history,
+    selectedSegmentId: hasSegment
+      ? segmentId
+      : getPreviousSegmentId(session.committedProject, segmentId),
+  };
 }
 
 export function undoEdit(uncommittedSession: EditSession): EditSession {

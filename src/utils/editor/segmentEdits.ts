@@ -1,4 +1,4 @@
-import { applyEdit, selectSegment, type EditSession } from "./editSession";
+import { applyEdit, getPreviousSegmentId, selectSegment, type EditSession } from "./editSession";
 import type { Project, Segment, SegmentShape } from "../project/schema";
 import { createBend, createStraight } from "../project/segmentShapes";
 import { convertToMm, type Units } from "../units/units";
@@ -58,7 +58,7 @@ export function deleteSegment(session: EditSession, segmentId: string): EditSess
     },
     segmentId,
   );
-  return selectSegment(editedSession, null);
+  return selectSegment(editedSession, getPreviousSegmentId(session.committedProject, segmentId));
 }
 
 export function moveSegment(session: EditSession, fromIndex: number, toIndex: number): EditSession {
