@@ -10,6 +10,7 @@ import type { Settings } from "../../src/utils/settings/schema";
 import { DATABASE_LOCATION } from "../browser/databaseFile";
 import { adaptSqlJsDatabase } from "../sqlJsDatabase";
 import { getKeyLabel } from "./keyLabels";
+import { DOUBLE_TAP_INTERVAL_MS } from "../../src/components/ui/ignoreDoubleTap";
 
 export interface Library {
   projects?: readonly Project[];
@@ -56,7 +57,7 @@ export async function openPreview(page: Page, library: Library, path = "/"): Pro
   await page.goto(path);
 }
 
-/** Taps the topmost control of each name, in order. */
+/** Taps the topmost control of each name, in order, too slowly to make a double tap. */
 export async function tapControls(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
     const options = { name, exact: true };
@@ -66,6 +67,7 @@ export async function tapControls(page: Page, ...names: (string | RegExp)[]): Pr
       .or(page.getByRole("tab", options))
       .last()
       .tap();
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 }
 

@@ -25,7 +25,6 @@ export function CalibrationFindings({ bender }: { bender: Omit<Bender, "id"> }):
   const bendToDeg = computeBendToDeg(bender, 90);
   return (
     <>
-      <MarkOffsetPicture bendStart={bendStart} />
       <AppText role="heading" variant="display">
         What the test shows
       </AppText>
@@ -43,10 +42,11 @@ export function CalibrationFindings({ bender }: { bender: Omit<Bender, "id"> }):
         />
         <ValueRow
           title="Springback"
-          detail={`Bend to ${formatAngle(bendToDeg)} to get 90°`}
+          detail={`Bend to ${formatAngle(bendToDeg)} to get 90°, and to ${formatAngle(computeBendToDeg(bender, 45))} to get 45°`}
           value={formatAngle(bendToDeg - 90)}
         />
       </Card>
+      <MarkOffsetPicture bendStart={bendStart} />
       <HelpText text="Nothing is saved yet. Projects you already have keep their marks." />
     </>
   );

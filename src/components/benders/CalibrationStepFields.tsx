@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { MarkTypeChoice } from "./MarkTypeChoice";
 import type { CalibrationFlow } from "../../hooks/useCalibration";
@@ -10,6 +11,7 @@ import { FieldGroup } from "../form/FieldGroup";
 import { NameInput } from "../form/NameInput";
 import { Canvas } from "../schematic/Canvas";
 import { DrawingView } from "../schematic/DrawingView";
+import { SPACING } from "../theme/tokens";
 import { AppText } from "../ui/AppText";
 
 export function CalibrationStepFields({
@@ -19,7 +21,7 @@ export function CalibrationStepFields({
   step: CalibrationStep;
   flow: CalibrationFlow;
 }): ReactNode {
-  const { isShort } = useWindowClass();
+  const { isShort, isLandscapePhone } = useWindowClass();
   const { numbers } = flow;
   const isDieStep = step.view === "die";
   const fields = step.fieldNames.map((name) => ({
@@ -40,13 +42,23 @@ export function CalibrationStepFields({
           onFocus={() => numbers.activateField(null)}
         />
       )}
-      <Canvas label={`Drawing of what to measure: ${step.title}`} cardHeight={isShort ? 160 : 200}>
-        {(size) => (
-          <DrawingView drawing={buildTestBendIllustration(step.view, numbers.activeName, size)} />
-        )}
-      </Canvas>
-      <FieldGroup fields={fields} />
+      <View style={[styles.measurements, isLandscapePhone && styles.fieldsFirst]}>
+        <Canvas
+          label={`Drawing of what to measure: ${step.title}`}
+          cardHeight={isShort ? 160 : 200}
+        >
+          {(size) => (
+            <DrawingView drawing={buildTestBendIllustration(step.view, numbers.activeName, size)} />
+          )}
+        </Canvas>
+        <FieldGroup fields={fields} />
+      </View>
       {isDieStep && <MarkTypeChoice value={flow.markType} onChange={flow.setMarkType} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  measurements: { gap: SPACING.md },
+  fieldsFirst: { flexDirection: "column-reverse" },
+});

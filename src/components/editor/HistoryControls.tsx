@@ -24,6 +24,7 @@ export const HistoryControls = memo(function HistoryControls(): ReactNode {
         icon="undo"
         label="Undo"
         color="onCanvas"
+        repeatGroup="history"
         isDisabled={!isUndoEnabled}
         onPress={undo}
       />
@@ -31,6 +32,7 @@ export const HistoryControls = memo(function HistoryControls(): ReactNode {
         icon="redo"
         label="Redo"
         color="onCanvas"
+        repeatGroup="history"
         isDisabled={!isRedoEnabled}
         onPress={redo}
       />

@@ -17,7 +17,7 @@ export function SaveFailureBanner(): ReactNode {
   useAnnouncement(hasFailed ? FAILURE_TEXT : null);
   if (!hasFailed) return null;
   return (
-    <Touchable label={FAILURE_TEXT} onPress={() => saveNow()} style={styles.banner}>
+    <Touchable label={FAILURE_TEXT} onPress={saveNow} style={styles.banner}>
       <AppIcon name="alert-circle-outline" size={20} color="error" />
       <AppText variant="bodyStrong" color="error" style={styles.text}>
         {FAILURE_TEXT}

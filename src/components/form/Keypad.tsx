@@ -28,6 +28,7 @@ const Key = memo(function Key({ definition, hasPrimaryKey, onAction }: KeyProps)
   return (
     <Touchable
       label={spokenLabel}
+      repeatGroup="keypad"
       onPress={() => onAction(action)}
       onLongPress={longPressAction && (() => onAction(longPressAction))}
       style={styles.touchArea}

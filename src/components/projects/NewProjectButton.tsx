@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook } from "../theme/theme";
 import { RADII, SPACING } from "../theme/tokens";
@@ -8,8 +9,9 @@ import { ActionButton } from "../ui/ActionButton";
 
 export function NewProjectButton({ isFloating }: { isFloating?: boolean }): ReactNode {
   const styles = useStyles();
+  const right = useSafeAreaInsets().right + SPACING.lg;
   return (
-    <View style={isFloating && styles.floating}>
+    <View style={isFloating && [styles.floating, { right }]}>
       <ActionButton
         label="New project"
         icon="plus"
@@ -22,7 +24,6 @@ export function NewProjectButton({ isFloating }: { isFloating?: boolean }): Reac
 const useStyles = createStyleHook((colors) => ({
   floating: {
     position: "absolute",
-    right: SPACING.lg,
     bottom: SPACING.lg,
     borderRadius: RADII.button,
     boxShadow: `0 6px 16px ${colors.shadow}`,

@@ -49,7 +49,7 @@ export const ProjectList = memo(function ProjectList({
           <EmptyState
             icon={isShort ? undefined : "magnify"}
             title="No matches"
-            text="No project fits this search and these filters."
+            text="Try fewer words or filters."
           >
             <ActionButton label="Clear filters" tone="tonal" onPress={onClearFilters} />
           </EmptyState>

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Button } from "react-native-paper";
 
 import { AppIcon, type IconName } from "./AppIcon";
+import { ignoreDoubleTap } from "./ignoreDoubleTap";
 import type { ColorName } from "../theme/colors";
 import { useColors } from "../theme/theme";
 import { RADII, SPACING, TOUCH_TARGET } from "../theme/tokens";
@@ -70,7 +71,7 @@ export function ActionButton({
       }
       loading={isBusy}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={ignoreDoubleTap(onPress)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.button, fillsRow && styles.filling, style]}
       contentStyle={[

@@ -36,7 +36,7 @@ export function Chip({
       label={label}
       aria-selected={isSelected}
       hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP, left: 2, right: 2 }}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
       {leadingIcon && <AppIcon name={leadingIcon} size={16} color={color} />}

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { createStyleHook } from "../theme/theme";
 import { RADII, SPACING } from "../theme/tokens";
 
@@ -23,10 +24,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const hasRoomForPicture = !useWindowClass().isLandscapePhone;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {illustration && <View style={styles.illustration}>{illustration}</View>}
-      {icon && (
+      {illustration && hasRoomForPicture && <View style={styles.illustration}>{illustration}</View>}
+      {icon && hasRoomForPicture && (
         <View style={styles.iconTile}>
           <AppIcon name={icon} size={36} color="primary" />
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { IconButton } from "react-native-paper";
 
 import { AppIcon, type IconName } from "./AppIcon";
+import { ignoreDoubleTap, type RepeatGroup } from "./ignoreDoubleTap";
 import type { ColorName } from "../theme/colors";
 import { DISABLED_OPACITY, TOUCH_TARGET } from "../theme/tokens";
 
@@ -10,17 +11,25 @@ interface Props {
   icon: IconName;
   label: string;
   onPress(): void;
+  repeatGroup?: RepeatGroup;
   color?: ColorName;
   isDisabled?: boolean;
 }
 
-export function IconAction({ icon, label, onPress, color, isDisabled }: Props): ReactNode {
+export function IconAction({
+  icon,
+  label,
+  onPress,
+  repeatGroup,
+  color,
+  isDisabled,
+}: Props): ReactNode {
   return (
     <IconButton
       icon={() => <AppIcon name={icon} color={color} />}
       accessibilityLabel={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={ignoreDoubleTap(onPress, repeatGroup)}
       style={[styles.button, isDisabled && styles.disabled]}
     />
   );

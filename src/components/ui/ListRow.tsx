@@ -46,7 +46,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       aria-checked={isChecked}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {icon && <AppIcon name={icon} color={isDestructive ? "error" : "primary"} />}

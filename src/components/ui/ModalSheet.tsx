@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
+import { ignoreDoubleTap } from "./ignoreDoubleTap";
 import { Sheet } from "./Sheet";
 import { createStyleHook } from "../theme/theme";
 import { SPACING } from "../theme/tokens";
@@ -29,7 +30,7 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => onClose()}
+        onPress={ignoreDoubleTap(onClose)}
         style={StyleSheet.absoluteFill}
       />
       <Sheet onClose={onClose}>

@@ -34,7 +34,7 @@ function SheetHandle({ onClose }: Required<Pick<Props, "onClose">>): ReactNode {
         <Touchable
           label="Close sheet"
           hitSlop={{ top: TOUCH_TARGET - HANDLE_AREA_HEIGHT }}
-          onPress={() => onClose()}
+          onPress={onClose}
           style={styles.handleArea}
         >
           <View style={styles.handle} />

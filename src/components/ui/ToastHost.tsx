@@ -28,7 +28,7 @@ function ToastCard({
       label={`Dismiss: ${title}`}
       accessibilityHint={detail}
       aria-hidden={!isVisible}
-      onPress={() => hide()}
+      onPress={hide}
       style={[styles.toast, { borderColor }]}
     >
       <AppIcon name={icon} color={color} />

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { buildElbowProject } from "../../builders/project";
 import { listProjectNames } from "../../support/projectList";
-import { renderApp, renderEditor } from "../../support/renderApp";
+import { renderApp, renderEditor, renderMarks } from "../../support/renderApp";
 import { listSegmentLabels, openSegment } from "../../support/segmentList";
 import { silenceConsole } from "../../support/silenceConsole";
 import { pressSystemBack } from "../../support/systemEvents";
@@ -74,4 +74,14 @@ test("Back closes the Export sheet, not the Segment editor under it", async () =
   await pressSystemBack(device);
 
   expect(screen.getByLabelText("Length")).toHaveDisplayValue("7");
+});
+
+test("Back in the step view returns to the previous step", async () => {
+  const device = await renderMarks(buildElbowProject());
+  await pressButton("Bend step by step");
+  await pressButton("Next: mark");
+
+  await pressSystemBack(device);
+
+  expect(screen.getByText("Step 1 of 4")).toBeOnTheScreen();
 });
