@@ -19,7 +19,7 @@ import { TYPOGRAPHY } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 
 /** Each label is a native view that a pinch updates on every frame. The rest return on zoom. */
-const MAX_LABEL_COUNT = 17;
+const MAX_LABEL_COUNT = 30;
 
 export function EditorCanvas(): ReactNode {
   const { haptics } = useServices();

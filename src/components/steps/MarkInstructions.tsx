@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 
 import { useLengthFormat } from "../../hooks/useAppStores";
 import type { BendPlan } from "../../utils/marks/bendPlan";
@@ -8,6 +8,9 @@ import { formatTapeReading, ORIGIN_DESCRIPTIONS } from "../../utils/marks/tapeRe
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { ValueRow } from "../ui/ValueRow";
+
+/** Fills the screen. The rows below it follow in a deferred render. */
+const INITIAL_ROW_COUNT = 16;
 
 export function MarkInstructions({ plan }: { plan: BendPlan }): ReactNode {
   const format = useLengthFormat();
@@ -19,6 +22,7 @@ export function MarkInstructions({ plan }: { plan: BendPlan }): ReactNode {
     })),
     ...plan.trimMarks.map(({ trimMm }) => ({ title: "Trim", tapeMm: trimMm })),
   ].sort((first, second) => first.tapeMm - second.tapeMm);
+  const renderedCount = useDeferredValue(marks.length, INITIAL_ROW_COUNT);
   const firstAction =
     markOrigin === "middle"
       ? describeMiddleMark(plan, format)
@@ -27,7 +31,7 @@ export function MarkInstructions({ plan }: { plan: BendPlan }): ReactNode {
     <>
       <AppText color="onSurfaceVariant">{`${firstAction} Scribe every mark from there before you bend.`}</AppText>
       <Card>
-        {marks.map(({ title, tapeMm }, index) => {
+        {marks.slice(0, renderedCount).map(({ title, tapeMm }, index) => {
           const { distance, side } = formatTapeReading(tapeMm, markOrigin, format);
           return (
             <ValueRow

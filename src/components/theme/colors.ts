@@ -73,6 +73,7 @@ export function getCanvasPalette({
     background: canvas,
     grid: "rgba(255, 255, 255, 0.055)",
     tube: "#DCE3EE",
+    plainTube: "#B9C4D9",
     tubeEdge: "#8D9BB8",
     centerline: "#3A4C7A",
     mark: selection,

@@ -8,6 +8,7 @@ type ColorRole =
   | "grid"
   | "tube"
   | "tubeEdge"
+  | "plainTube"
   | "centerline"
   | "mark"
   | "selection"

@@ -7,6 +7,7 @@ import { getMiddlePoint, getOutwardHeadingDeg, getSegment } from "../geometry/se
 
 const LABEL_RADIUS = 10;
 const TUBE_GAP = 7;
+const THINNED_LABEL_COUNT = 8;
 
 interface SegmentLabel {
   index: number;
@@ -50,14 +51,20 @@ function getCandidateCenters(scene: Scene, index: number): [Point, Point] {
   ];
 }
 
+/** Past `maxLabelCount` segments, a few evenly spread numbers are enough for orientation. */
+function getLabelStride(segmentCount: number, maxLabelCount: number): number {
+  if (segmentCount <= maxLabelCount) return 1;
+  const minStride = Math.ceil(segmentCount / Math.min(maxLabelCount, THINNED_LABEL_COUNT));
+  // An odd stride numbers both the straights and the bends of an alternating part.
+  return minStride % 2 === 0 ? minStride + 1 : minStride;
+}
+
 /** Places the selected label, which never hides, then each other label that has room. */
 function placeLabels(
   scene: Scene,
   { visibleIndexes, selectedIndex, maxLabelCount, obstacles }: LabelOptions,
 ): SegmentLabel[] {
-  // An odd stride numbers both the straights and the bends of an alternating part.
-  const minStride = Math.ceil(visibleIndexes.length / maxLabelCount);
-  const stride = minStride % 2 === 0 ? minStride + 1 : minStride;
+  const stride = getLabelStride(visibleIndexes.length, maxLabelCount);
   const otherIndexes = visibleIndexes.filter(
     (index) => index % stride === 0 && index !== selectedIndex,
   );

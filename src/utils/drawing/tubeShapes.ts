@@ -9,6 +9,8 @@ import { getMiddleHeadingDeg, getMiddlePoint } from "../geometry/segmentPoints";
 export const CENTERLINE_DASHES = "9 3 2 3";
 const ALLOWANCE_DASHES = "1.5 2.5";
 
+/** With more segments in view, edges, dashes and end ticks are noise and slow to paint. */
+const MAX_DETAILED_SEGMENT_COUNT = 60;
 const EDGE_WIDTH = 1.25;
 const TICK_OVERHANG = 5;
 /** A bend shorter than this on screen gets only its center tick; three would merge. */
@@ -42,13 +44,19 @@ export function buildAllowanceShape(scene: Scene): Shape {
   };
 }
 
+function createCenterlineShape(data: string): Shape {
+  return { kind: "path", data, stroke: "centerline", strokeWidth: 1, dashArray: CENTERLINE_DASHES };
+}
+
 export function buildTubeShapes(scene: Scene, segments: readonly SegmentLayout[]): Shape[] {
   const data = buildCenterlinePath(segments, scene.viewport);
   const tubeWidth = getTubeWidth(scene);
+  const body: Shape = { kind: "path", data, stroke: "tubeEdge", strokeWidth: tubeWidth };
+  if (segments.length > MAX_DETAILED_SEGMENT_COUNT) return [{ ...body, stroke: "plainTube" }];
   return [
-    { kind: "path", data, stroke: "tubeEdge", strokeWidth: tubeWidth },
-    { kind: "path", data, stroke: "tube", strokeWidth: tubeWidth - 2 * EDGE_WIDTH },
-    { kind: "path", data, stroke: "centerline", strokeWidth: 1, dashArray: CENTERLINE_DASHES },
+    body,
+    { ...body, stroke: "tube", strokeWidth: tubeWidth - 2 * EDGE_WIDTH },
+    createCenterlineShape(data),
   ];
 }
 
@@ -58,6 +66,10 @@ function buildTickPath(scene: Scene, point: Point, headingDeg: number): string {
     getScreenPointBeside(scene, point, headingDeg + 90, halfLength),
     getScreenPointBeside(scene, point, headingDeg - 90, halfLength),
   );
+}
+
+function buildCenterTickPath(scene: Scene, segment: SegmentLayout): string {
+  return buildTickPath(scene, getMiddlePoint(segment), getMiddleHeadingDeg(segment));
 }
 
 function buildEndTicksPath(scene: Scene, segment: SegmentLayout): string {
@@ -70,7 +82,7 @@ function buildEndTicksPath(scene: Scene, segment: SegmentLayout): string {
 /** Ticks at both ends of a segment and, on a bend, at its center. */
 function buildSegmentTicksPath(scene: Scene, segment: SegmentLayout): string {
   if (segment.type === "straight") return buildEndTicksPath(scene, segment);
-  const centerTick = buildTickPath(scene, getMiddlePoint(segment), getMiddleHeadingDeg(segment));
+  const centerTick = buildCenterTickPath(scene, segment);
   if (segment.arcMm * scene.viewport.scale < MIN_THREE_TICK_LENGTH) return centerTick;
   return centerTick + buildEndTicksPath(scene, segment);
 }
@@ -82,11 +94,18 @@ function buildTicksPath(scene: Scene, segments: readonly SegmentLayout[]): strin
 /** The marks of each bend, and an error tick at each straight that is too short. */
 export function buildTickShapes(scene: Scene, segments: readonly SegmentLayout[]): Shape[] {
   const bends = segments.filter((segment) => segment.type === "bend");
+  const buildBendTicks =
+    segments.length > MAX_DETAILED_SEGMENT_COUNT ? buildCenterTickPath : buildSegmentTicksPath;
   const tooShortStraights = segments.filter(
     (segment) => segment.type === "straight" && segment.isTooShort,
   );
   return [
-    { kind: "path", data: buildTicksPath(scene, bends), stroke: "mark", strokeWidth: 1.5 },
+    {
+      kind: "path",
+      data: bends.map((bend) => buildBendTicks(scene, bend)).join(""),
+      stroke: "mark",
+      strokeWidth: 1.5,
+    },
     {
       kind: "path",
       data: buildTicksPath(scene, tooShortStraights),
@@ -102,7 +121,7 @@ export function buildHighlightShapes(scene: Scene, segments: readonly SegmentLay
   return [
     { kind: "path", data, stroke: "selectionHalo", strokeWidth: tubeWidth + 2 * TICK_OVERHANG },
     { kind: "path", data, stroke: "selection", strokeWidth: tubeWidth },
-    { kind: "path", data, stroke: "centerline", strokeWidth: 1, dashArray: CENTERLINE_DASHES },
+    createCenterlineShape(data),
     { kind: "path", data: buildTicksPath(scene, segments), stroke: "label", strokeWidth: 1.75 },
   ];
 }

@@ -8,6 +8,7 @@ const PRINT_PALETTE: Palette = {
   background: WHITE,
   grid: WHITE,
   tube: "#ececec",
+  plainTube: "#b0b0b0",
   tubeEdge: BLACK,
   centerline: BLACK,
   mark: BLACK,
