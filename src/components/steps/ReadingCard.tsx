@@ -26,19 +26,38 @@ export function ReadingCard({ label, value, unit, note, emphasis = "primary" }: 
   const maxFontSize = FONT_SIZES[emphasis][isShort ? "short" : "tall"];
   const fontSize = Math.min(maxFontSize, TEXT_CAPACITY / value.length) / useFontScale();
   const textVariant = isShort ? "secondary" : "body";
+  const labelText = (
+    <AppText variant={textVariant} color="onSurfaceVariant">
+      {label}
+    </AppText>
+  );
+  const noteText = note ? (
+    <AppText variant={textVariant} color="onSurfaceVariant">
+      {note}
+    </AppText>
+  ) : null;
+  const measurement = <Measurement value={value} unit={unit} fontSize={fontSize} />;
+
+  if (isShort && emphasis === "secondary") {
+    return (
+      <Card>
+        <View accessible style={styles.singleRow}>
+          <View style={styles.texts}>
+            {labelText}
+            {noteText}
+          </View>
+          {measurement}
+        </View>
+      </Card>
+    );
+  }
   return (
     <Card>
       <View accessible style={[styles.content, isShort && styles.shortContent]}>
-        <AppText variant={textVariant} color="onSurfaceVariant">
-          {label}
-        </AppText>
+        {labelText}
         <View style={styles.reading}>
-          <Measurement value={value} unit={unit} fontSize={fontSize} />
-          {note ? (
-            <AppText variant={textVariant} color="onSurfaceVariant">
-              {note}
-            </AppText>
-          ) : null}
+          {measurement}
+          {noteText}
         </View>
       </View>
     </Card>
@@ -48,6 +67,8 @@ export function ReadingCard({ label, value, unit, note, emphasis = "primary" }: 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.sm },
   shortContent: { paddingTop: 6, paddingBottom: SPACING.xs },
+  singleRow: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACING.lg },
+  texts: { flex: 1 },
   reading: {
     flexDirection: "row",
     flexWrap: "wrap",

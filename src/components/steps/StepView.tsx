@@ -8,6 +8,7 @@ import { useBackButton } from "../../hooks/useBackButton";
 import type { BendPlan } from "../../utils/marks/bendPlan";
 import { getWarningsOfBend } from "../../utils/marks/bendWarnings";
 import { getWorkStepTitle, listWorkSteps } from "../../utils/marks/workSteps";
+import { useFontScale } from "../theme/typography";
 import { ActionBar } from "../ui/ActionBar";
 import { ActionButton } from "../ui/ActionButton";
 import { SplitLayout } from "../ui/SplitLayout";
@@ -17,11 +18,12 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
   useBackButton(showPreviousStep, stepIndex > 0);
+  const hasLargeText = useFontScale() > 1;
   const workSteps = listWorkSteps(plan);
   const [workStep, nextStep] = workSteps.slice(stepIndex);
   if (!workStep) return null;
 
-  // The drawing gives up the height that a warning takes from the readings.
+  // The drawing gives up the height that a warning or large text takes from the readings.
   const hasWarning =
     workStep.kind === "bend" &&
     getWarningsOfBend(plan.warnings, workStep.bend.bendIndex).length > 0;
@@ -70,7 +72,7 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
     <SplitLayout
       drawingPane={drawingPane}
       controlPane={controlPane}
-      controlHeight={hasWarning ? 3.2 : 1.85}
+      controlHeight={hasWarning || hasLargeText ? 3.2 : 1.85}
     />
   );
 }

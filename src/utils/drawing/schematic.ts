@@ -42,8 +42,8 @@ const LABEL_INSET = 33;
 const DIMENSION_LABEL_INSET = 23;
 const MAX_TAP_DISTANCE = 24;
 
-/** On a very low canvas the part takes priority over the labels around it. */
-const MAX_INSET_RATIO = 0.25;
+/** On a very low canvas the part takes priority over the labels above it. */
+const MAX_TOP_INSET_RATIO = 0.13;
 
 export interface SchematicOptions {
   part: Part;
@@ -94,11 +94,10 @@ function getOverallDistance({ showsSegmentNumbers }: SchematicOptions): number {
 function getInsets(options: SchematicOptions): Insets {
   const { size, showsOverallSize, captionHeight = 0 } = options;
   const dimensionInset = getOverallDistance(options) + DIMENSION_LABEL_INSET;
-  const verticalInset = Math.min(LABEL_INSET, MAX_INSET_RATIO * size.height);
+  const topInset = Math.min(LABEL_INSET, MAX_TOP_INSET_RATIO * size.height);
   const insets = {
     ...createUniformInsets(LABEL_INSET),
-    top: verticalInset + captionHeight,
-    bottom: verticalInset,
+    top: topInset + captionHeight,
   };
   return showsOverallSize ? { ...insets, right: dimensionInset, bottom: dimensionInset } : insets;
 }
