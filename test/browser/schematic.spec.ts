@@ -16,8 +16,10 @@ async function openEditor(page, project = buildElbowProject()) {
 }
 
 function getTube(page) {
-  const tubeColor = getCanvasPalette(LIGHT_COLORS).tube;
-  return page.getByRole("img", { name: /^Schematic/ }).locator(`path[stroke="${tubeColor}"]`);
+  const { tube, plainTube } = getCanvasPalette(LIGHT_COLORS);
+  return page
+    .getByRole("img", { name: /^Schematic/ })
+    .locator(`path[stroke="${tube}"], path[stroke="${plainTube}"]`);
 }
 
 function getTubeLength(page) {

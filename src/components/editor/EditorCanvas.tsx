@@ -15,7 +15,7 @@ import {
 import { Canvas } from "../schematic/Canvas";
 import { ZoomableSchematic } from "../schematic/ZoomableSchematic";
 import { SPACING } from "../theme/tokens";
-import { TYPOGRAPHY } from "../theme/typography";
+import { TYPOGRAPHY, useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 
 /** Each label is a native view that a pinch updates on every frame. The rest return on zoom. */
@@ -36,6 +36,7 @@ export function EditorCanvas(): ReactNode {
   // Above the Segment editor there is no room for dimension lines, so a caption gives the size.
   const { isWide, isShort } = useWindowClass();
   const isCompact = useEditor((state) => state.isSegmentEditorOpen) && !isWide;
+  const captionLineHeight = TYPOGRAPHY.captionStrong.lineHeight * useFontScale();
   const captions = layout.hasTooShortStraight
     ? []
     : [
@@ -61,7 +62,7 @@ export function EditorCanvas(): ReactNode {
             maxLabelCount={isCompact && isShort ? 1 : MAX_LABEL_COUNT}
             showsOverallSize={!isCompact}
             controlsSize={HISTORY_CONTROLS_SIZE}
-            captionHeight={captions.length * TYPOGRAPHY.captionStrong.lineHeight}
+            captionHeight={captions.length * captionLineHeight}
             onTapSegment={handleTapSegment}
           />
         )}

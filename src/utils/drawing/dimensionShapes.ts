@@ -96,8 +96,9 @@ export function buildDimension(
     fill: "selection",
   };
 
-  // A label longer than its line moves beside the line instead of covering it.
+  // A label longer than its line moves beside it, unless dots already show the measured points.
   const isLineCovered =
+    style.ends !== "dots" &&
     getDistance(lineStart, lineEnd) < estimateTextWidth(style.text, FONT_SIZE) + 2 * LABEL_RADIUS;
   const labelCenter = movePoint(
     getMidpoint(lineStart, lineEnd),

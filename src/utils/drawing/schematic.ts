@@ -43,7 +43,7 @@ const DIMENSION_LABEL_INSET = 23;
 const MAX_TAP_DISTANCE = 24;
 
 /** On a very low canvas the part takes priority over the labels above it. */
-const MAX_TOP_INSET_RATIO = 0.13;
+const MAX_TOP_INSET_RATIO = 0.22;
 
 export interface SchematicOptions {
   part: Part;
