@@ -2,7 +2,7 @@ import { createBlock, createHeadingBlock, createTextBlocks } from "./blocks";
 import { createDiv, createElement, type Markup } from "./html";
 import { buildMarksSection } from "./marksSection";
 import { buildOverviewSection } from "./overviewSection";
-import { paginateSections, type Block, type Section } from "./paginate";
+import { computeUnbrokenHeight, paginateSections, type Block, type Section } from "./paginate";
 import { getPaper } from "./paper";
 import { buildSegmentsSection } from "./segmentsSection";
 import { buildStylesheet, getPageHeight } from "./stylesheet";
@@ -40,19 +40,21 @@ function buildPages(plan: BendPlan, format: LengthFormat): Block[][] {
     buildTextSection("Notes", notes === "" ? [] : [notes]),
   ];
 
-  function paginate(schematicHeight: number): Block[][] {
-    const sections = [buildOverviewSection(plan, format, schematicHeight), ...detailSections];
-    return paginateSections(
-      sections,
-      getBodyHeight(format) - FOOTER_GAP,
-      createRunningTitle(plan, format),
-    );
-  }
-
+  const pageHeight = getBodyHeight(format) - FOOTER_GAP;
+  const multiPageOverview = buildOverviewSection(plan, format, MULTI_PAGE_SCHEMATIC_HEIGHT);
+  const spareHeight = pageHeight - computeUnbrokenHeight([multiPageOverview, ...detailSections]);
   const singlePageHeight = SINGLE_PAGE_SCHEMATIC_HEIGHTS.find(
-    (height) => paginate(height).length === 1,
+    (height) => height <= MULTI_PAGE_SCHEMATIC_HEIGHT + spareHeight,
   );
-  return paginate(singlePageHeight ?? MULTI_PAGE_SCHEMATIC_HEIGHT);
+  const overview =
+    singlePageHeight === undefined
+      ? multiPageOverview
+      : buildOverviewSection(plan, format, singlePageHeight);
+  return paginateSections(
+    [overview, ...detailSections],
+    pageHeight,
+    createRunningTitle(plan, format),
+  );
 }
 
 function createRunningTitle({ project, layout }: BendPlan, format: LengthFormat): Block {

@@ -18,6 +18,13 @@ function sumHeights(blocks: readonly Block[]): number {
   return blocks.reduce((total, block) => total + block.height, 0);
 }
 
+/** The height of `sections` without a page break. A section without rows is not printed. */
+export function computeUnbrokenHeight(sections: readonly Section[]): number {
+  return sumHeights(
+    sections.flatMap(({ heading, rows }) => (rows.length > 0 ? [...heading, ...rows] : [])),
+  );
+}
+
 /** Returns the blocks of each page. `runningTitle` starts every page after the first. */
 export function paginateSections(
   sections: readonly Section[],
