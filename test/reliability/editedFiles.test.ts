@@ -117,10 +117,9 @@ describe.each(FIXTURE_FILE_NAMES)("%s", (fileName) => {
     );
   });
 
-  it.each(IMPORT_MODES)(
-    "is written whole by %s after any accepted mutation",
-    async (_mode, importContents) => {
-      await fc.assert(
+  describe.each(IMPORT_MODES)("after %s of any accepted mutation", (_mode, importContents) => {
+    function assertAfterImport(checkDatabase) {
+      return fc.assert(
         fc.asyncProperty(mutationArbitrary, async (mutatedBytes) => {
           const result = parseFileBytes(mutatedBytes);
           fc.pre(result.ok);
@@ -128,38 +127,28 @@ describe.each(FIXTURE_FILE_NAMES)("%s", (fileName) => {
 
           importContents(database, result.value, generateTestId);
 
-          const {
-            project,
-            projects = [project],
-            benders,
-          } = JSON.parse(mutatedBytes.toString().trim());
-          expect(countItems(readLibrary(database))).toEqual(countItems({ projects, benders }));
-
+          checkDatabase(database, mutatedBytes);
           close();
         }),
         SEEDED_RUNS,
       );
-    },
-  );
+    }
 
-  it.each(IMPORT_MODES)(
-    "can be backed up again after %s of any accepted mutation",
-    async (_mode, importContents) => {
-      await fc.assert(
-        fc.asyncProperty(mutationArbitrary, async (mutatedBytes) => {
-          const result = parseFileBytes(mutatedBytes);
-          fc.pre(result.ok);
-          const { database, close } = await createTestDatabase();
+    it("is written whole", async () => {
+      await assertAfterImport((database, mutatedBytes) => {
+        const {
+          project,
+          projects = [project],
+          benders,
+        } = JSON.parse(mutatedBytes.toString().trim());
+        expect(countItems(readLibrary(database))).toEqual(countItems({ projects, benders }));
+      });
+    });
 
-          importContents(database, result.value, generateTestId);
-
-          expect(parseFileBytes(unwrapValue(createBackupExport(database)).file.bytes).ok).toBe(
-            true,
-          );
-          close();
-        }),
-        SEEDED_RUNS,
-      );
-    },
-  );
+    it("can be backed up again", async () => {
+      await assertAfterImport((database) => {
+        expect(parseFileBytes(unwrapValue(createBackupExport(database)).file.bytes).ok).toBe(true);
+      });
+    });
+  });
 });
