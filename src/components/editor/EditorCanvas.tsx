@@ -18,7 +18,7 @@ import { SPACING } from "../theme/tokens";
 import { TYPOGRAPHY, useFontScale } from "../theme/typography";
 import { AppText } from "../ui/AppText";
 
-/** Each label is a native view that a pinch updates on every frame. The rest return on zoom. */
+/** Each label is a native view that every redraw updates. The rest return on zoom. */
 const MAX_LABEL_COUNT = 30;
 
 export function EditorCanvas(): ReactNode {

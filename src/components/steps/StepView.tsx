@@ -14,6 +14,10 @@ import { ActionButton } from "../ui/ActionButton";
 import { SplitLayout } from "../ui/SplitLayout";
 import { StepHeader } from "../ui/StepHeader";
 
+/** The height of the instructions and buttons, relative to that of the header and drawing. */
+const CONTROL_RATIO = 1.85;
+const TALL_CONTROL_RATIO = 3.2;
+
 export function StepView({ plan }: { plan: BendPlan }): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
@@ -72,7 +76,7 @@ export function StepView({ plan }: { plan: BendPlan }): ReactNode {
     <SplitLayout
       drawingPane={drawingPane}
       controlPane={controlPane}
-      controlHeight={hasWarning || hasLargeText ? 3.2 : 1.85}
+      controlHeight={hasWarning || hasLargeText ? TALL_CONTROL_RATIO : CONTROL_RATIO}
     />
   );
 }
